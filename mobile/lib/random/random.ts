@@ -1,0 +1,12 @@
+import { getRandomValues, randomUUID } from 'expo-crypto';
+
+export const randomId = (): string => randomUUID();
+
+/** A version 7 UUID: it sorts by time, so a shelf lists newest first without reading a record. */
+export function timeOrderedId(nowMs: number): string {
+  const time = nowMs.toString(16).padStart(12, '0');
+  return `${time.slice(0, 8)}-${time.slice(8)}-7${randomUUID().slice(15)}`;
+}
+
+/** From 0 up to, but never, 1. */
+export const randomUnit = (): number => (getRandomValues(new Uint32Array(1))[0] ?? 0) / 2 ** 32;

@@ -1,0 +1,20 @@
+import { APP_NAME } from '@thataway/contract';
+
+import type { ShareCode } from './sharing';
+
+export const shareCode: ShareCode = async (code) => {
+  try {
+    await navigator.share({ text: `Join me in ${APP_NAME} with the code ${code}` });
+    return 'shared';
+  } catch (error) {
+    if (error instanceof Error && error.name === 'AbortError') return 'cancelled';
+  }
+
+  // Most desktop browsers have no share sheet. The bare code pastes straight into Join.
+  try {
+    await navigator.clipboard.writeText(code);
+    return 'copied';
+  } catch {
+    return 'unavailable';
+  }
+};

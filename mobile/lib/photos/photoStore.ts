@@ -4,6 +4,7 @@ import { Image } from 'expo-image';
 import { DiskFullError } from '@/lib/storage/disk';
 
 import { deleteIfPresent, manipulatorFolder, pickerFolder, sharedCodesFolder } from './folders';
+import { eraseMapTiles } from './mapTiles';
 import { newPhotoUri, PHOTOS_FOLDER } from './photoUri';
 
 const photosFolder = () => new Directory(Paths.document, PHOTOS_FOLDER);
@@ -34,9 +35,10 @@ export async function deletePhoto(photoUri: string): Promise<void> {
   await Image.clearDiskCache();
 }
 
+/** Every picture on the phone: the journal's photos, and whatever any library has cached. */
 export async function erasePhotos(): Promise<void> {
   for (const folder of [photosFolder, pickerFolder, manipulatorFolder, sharedCodesFolder]) {
     deleteIfPresent(folder());
   }
-  await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
+  await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache(), eraseMapTiles()]);
 }

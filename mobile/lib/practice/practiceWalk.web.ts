@@ -1,0 +1,127 @@
+import { compassDeg, MINUTE_MS, type Point, SECOND_MS, SPEED_M_PER_MIN } from '@thataway/contract';
+import { z } from 'zod';
+import { create } from 'zustand';
+
+import { activeCapsule } from '@/lib/capsules/capsule';
+import type { HeadingListener } from '@/lib/compass/angles';
+import type { FixListener, RawFix } from '@/lib/position/fix';
+import { forgetFix } from '@/lib/position/lastKnown';
+import { createShelf, stored } from '@/lib/storage/shelf';
+import { useGuidance } from '@/lib/trip/guidance';
+
+import { fixOf, secondLater, type Walker, walkerSchema } from './walker';
+
+const SPEED_UPS = [1, 5, 20, 80];
+const TICK_MS = 200;
+
+const practiceSchema = walkerSchema.extend({
+  walking: z.boolean(),
+  following: z.boolean(),
+  speedUp: z.number(),
+});
+type Practice = z.infer<typeof practiceSchema>;
+
+const shelf = createShelf('practice', practiceSchema);
+const ID = 'walker';
+const AT_REST = { walking: false, following: false, speedUp: 1, headingDeg: 0 };
+
+function view() {
+  const practice = shelf.read(ID);
+  const { walking, following, speedUp, headingDeg } = practice ?? AT_REST;
+  return { active: practice !== undefined, walking, following, speedUp, headingDeg };
+}
+
+/** A mirror of the shelf, so that a reload keeps the practice walk and Erase ends it. */
+export const usePracticeWalk = create(view);
+stored.subscribe(() => usePracticeWalk.setState(view()));
+
+function change(by: (practice: Practice) => Partial<Practice>): void {
+  const practice = shelf.read(ID);
+  if (practice) shelf.writeOrRemember(ID, { ...practice, ...by(practice) });
+}
+
+export function beginPractice({ lat, lon }: Point): void {
+  forgetFix();
+  const clockMs = Math.max(shelf.read(ID)?.clockMs ?? 0, Date.now());
+  shelf.writeOrRemember(ID, { ...AT_REST, at: { lat, lon }, clockMs });
+}
+
+export function endPractice(): void {
+  forgetFix();
+  shelf.remove(ID);
+}
+
+export const steer = (byDeg: number): void =>
+  change(({ headingDeg }) => ({ headingDeg: compassDeg(headingDeg + byDeg), following: false }));
+
+export const toggleWalking = (): void =>
+  change(({ walking }) => ({ walking: !walking, following: false }));
+
+export const toggleFollowing = (): void =>
+  change(({ following }) => ({ following: !following, walking: !following }));
+
+export const cycleSpeedUp = (): void =>
+  change(({ speedUp }) => ({ speedUp: SPEED_UPS.find((faster) => faster > speedUp) ?? 1 }));
+
+/** Where the practice walker stands now. */
+export function practiceFix(): RawFix | null {
+  const practice = shelf.read(ID);
+  return practice ? { ...fixOf(practice), t: Date.now() } : null;
+}
+
+/** Moves the walker on, and answers with a fix for each second. */
+function walk(practice: Practice, seconds: number): RawFix[] {
+  const speedMps = practice.walking
+    ? (SPEED_M_PER_MIN[activeCapsule()?.mode ?? 'walk'] * SECOND_MS) / MINUTE_MS
+    : 0;
+  const bearingDeg = practice.following ? useGuidance.getState().bearingDeg : null;
+  let walker: Walker = { ...practice, headingDeg: bearingDeg ?? practice.headingDeg };
+  const fixes = Array.from({ length: seconds }, () => {
+    walker = secondLater(walker, speedMps, Date.now());
+    return fixOf(walker);
+  });
+  change(() => walker);
+  return fixes;
+}
+
+export function watchPracticeFixes(listener: FixListener): () => void {
+  let owedMs = SECOND_MS;
+  const ticker = setInterval(() => {
+    const practice = shelf.read(ID);
+    if (!practice) return;
+    owedMs += TICK_MS * (practice.walking ? practice.speedUp : 1);
+    const seconds = Math.floor(owedMs / SECOND_MS);
+    owedMs %= SECOND_MS;
+    if (seconds > 0) listener(walk(practice, seconds));
+  }, TICK_MS);
+
+  return () => {
+    clearInterval(ticker);
+    // So that the next trip does not set off by itself.
+    if (!activeCapsule()) change(() => ({ walking: false, following: false }));
+  };
+}
+
+export function watchPracticeHeading(listener: HeadingListener): () => void {
+  listener(usePracticeWalk.getState().headingDeg);
+  return usePracticeWalk.subscribe(({ headingDeg }) => listener(headingDeg));
+}
+
+type Watch<Listener> = (listener: Listener) => () => void;
+
+/** A sensor that is the practice walker's while practising, and the browser's own otherwise. */
+export function practiceOr<Listener>(practice: Watch<Listener>, real: Watch<Listener>) {
+  return (listener: Listener): (() => void) => {
+    const start = () => (usePracticeWalk.getState().active ? practice : real)(listener);
+    let stop = start();
+    const unsubscribe = usePracticeWalk.subscribe((now, before) => {
+      if (now.active === before.active) return;
+      stop();
+      stop = start();
+    });
+    return () => {
+      unsubscribe();
+      stop();
+    };
+  };
+}

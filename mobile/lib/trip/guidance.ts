@@ -1,0 +1,31 @@
+import { create } from 'zustand';
+
+import type { CueKind } from '@/lib/cue/cues';
+import type { LocationAccess } from '@/lib/position/access';
+
+import type { Signal } from './pointer';
+
+/** What a screen or a watch may know of the trip: no name, kind or coordinates. */
+export interface Guidance {
+  distanceM: number | null;
+  bearingDeg: number | null;
+  close: boolean;
+  signal: Signal;
+  access: LocationAccess;
+  /** The disk is full: the trip goes on, but would not survive a restart. */
+  unsaved: boolean;
+  /** The latest cue played. Its id is the same for a trip and kind, so it can be played once. */
+  cue: { id: string; kind: CueKind } | null;
+}
+
+export const useGuidance = create<Guidance>(() => ({
+  distanceM: null,
+  bearingDeg: null,
+  close: false,
+  signal: 'waiting',
+  access: 'granted',
+  unsaved: false,
+  cue: null,
+}));
+
+export const clearGuidance = (): void => useGuidance.setState(useGuidance.getInitialState());

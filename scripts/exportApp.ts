@@ -22,7 +22,8 @@ export function exportApp(
         EXPO_NO_DOTENV: '1',
         ...settings,
       },
-      stdio: ['ignore', 'pipe', 'inherit'],
+      // Quiet unless it fails, and then the error carries what Expo said.
+      stdio: ['ignore', 'ignore', 'pipe'],
     },
   );
 }

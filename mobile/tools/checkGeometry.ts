@@ -1,3 +1,4 @@
+/// <reference types="node" />
 // Holds the contract's distance and bearing to the sphere columns of a CSV of known answers.
 import { readFileSync } from 'node:fs';
 

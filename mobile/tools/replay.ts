@@ -1,3 +1,4 @@
+/// <reference types="node" />
 // Runs the app's own trip engine and heading filter over JSON lines. See docs/tap.md.
 import { createInterface } from 'node:readline';
 

@@ -125,7 +125,7 @@ describe('keeping', () => {
     const photoUri = await keptPhoto('pier');
     const moved = new Directory('file:///mock/after-update');
     moved.create({ intermediates: true });
-    await new Directory(Paths.document, 'photos').move(new Directory(moved, 'photos'));
+    await new Directory(Paths.document, 'photos').move(moved);
     jest.spyOn(Paths, 'document', 'get').mockReturnValue(moved);
 
     const uri = await resolvePhoto(photoUri);

@@ -1,0 +1,75 @@
+import compress from '@fastify/compress';
+import cors from '@fastify/cors';
+import rateLimit from '@fastify/rate-limit';
+import { DAY_MS, HOUR_MS, SECOND_MS } from '@thataway/contract';
+import fastify, { type FastifyInstance } from 'fastify';
+import { validatorCompiler } from 'fastify-type-provider-zod';
+
+import { alertRoutes } from '../alerts/routes';
+import { messageOf } from '../errors';
+import { inviteRoutes } from '../invites/routes';
+import { noteRoutes } from '../notes/routes';
+import { placeRoutes } from '../places/routes';
+import type { Stores } from '../storage/stores';
+import { answerError } from './answerError';
+import { routeLimits, sharedLimit } from './rateLimits';
+import type { Api } from './routes';
+import { serveWebApp } from './webApp';
+
+export const BODY_LIMIT_BYTES = 8 * 1024;
+const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
+
+export interface AppOptions {
+  rateLimitPerMin: number;
+  trustedProxies?: string[];
+  webDir?: string;
+}
+
+/** The API and the web build. Closing the app closes its stores. */
+export function buildApp(stores: Stores, options: AppOptions): FastifyInstance {
+  // Fastify's logger stays off: it records each request's address and URL.
+  const app = fastify({
+    bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: options.trustedProxies ?? [],
+    frameworkErrors: answerError,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setErrorHandler(answerError);
+
+  // Any origin may call: there are no cookies or accounts for another site to ride on.
+  app.register(cors, { methods: ['GET', 'POST', 'PUT', 'DELETE'], maxAge: DAY_MS / SECOND_MS });
+  app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  app.register((api: Api) => serveApi(api, stores, options.rateLimitPerMin));
+  serveWebApp(app, options.webDir);
+  maintain(app, stores);
+  return app;
+}
+
+async function serveApi(api: Api, stores: Stores, rateLimitPerMin: number): Promise<void> {
+  api.addHook('onRequest', async (_request, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
+  await api.register(rateLimit, sharedLimit(rateLimitPerMin));
+
+  api.get('/health', { config: { rateLimit: false } }, () => ({ ok: true }));
+  for (const addRoutes of [placeRoutes, inviteRoutes, noteRoutes, alertRoutes]) {
+    addRoutes(api, stores, routeLimits(rateLimitPerMin));
+  }
+}
+
+function maintain(app: FastifyInstance, stores: Stores): void {
+  const purge = () => {
+    try {
+      stores.purge();
+    } catch (error) {
+      console.error(`Purging old codes and alerts failed: ${messageOf(error)}`);
+    }
+  };
+  purge();
+  const timer = setInterval(purge, HOUR_MS).unref();
+  app.addHook('onClose', async () => {
+    clearInterval(timer);
+    stores.close();
+  });
+}

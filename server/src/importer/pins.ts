@@ -1,0 +1,133 @@
+import { distanceM, type Point } from '@thataway/contract';
+
+import type { Box } from '../places/box';
+import type { OffLimits } from './offLimits';
+import { boxAt, centreOf, indexShapes, nearestPoint, type Shape } from './shape';
+import type { DropReason } from './summary';
+import type { Prospect } from './survey';
+
+/** How far a pin may be from a public way. Arrival fires at 40 m. */
+export const REACH_M = 30;
+/** How finely a way is searched for somewhere to stand. */
+const STEP_M = 8;
+/** Five decimals are about a metre, and make a search answer a fifth smaller than seven. */
+const PIN_STEPS_PER_DEGREE = 1e5;
+/** A metre off the path counts as this many away from the middle of the place. */
+const OFF_PATH_COST = 4;
+/** Below any distance, so that a reachable entrance always wins. */
+const ENTRANCE_COST = -1000;
+const ON_OUTLINE_M = 0.5;
+
+export interface Site {
+  prospect: Prospect;
+  shape: Shape;
+  centre: Point;
+  entrances: Point[] | undefined;
+  /** The best so far, with its cost. */
+  pin: Point | undefined;
+  cost: number;
+  /** Why there is no pin, while there is none. */
+  obstacle: DropReason;
+}
+
+const rounded = ({ lat, lon }: Point): Point => ({
+  lat: Math.round(lat * PIN_STEPS_PER_DEGREE) / PIN_STEPS_PER_DEGREE,
+  lon: Math.round(lon * PIN_STEPS_PER_DEGREE) / PIN_STEPS_PER_DEGREE,
+});
+
+function boxOfLine(line: Float64Array): Box {
+  const box: Box = [Infinity, Infinity, -Infinity, -Infinity];
+  for (let i = 0; i < line.length; i += 2) {
+    box[0] = Math.min(box[0], line[i]!);
+    box[1] = Math.min(box[1], line[i + 1]!);
+    box[2] = Math.max(box[2], line[i]!);
+    box[3] = Math.max(box[3], line[i + 1]!);
+  }
+  return box;
+}
+
+/**
+ * Finds each place's pin as the ways stream past, keeping only the best so far: an entrance if one
+ * is in reach, else the point of the place that is nearest to both a way and its middle.
+ */
+export class PinFinder {
+  readonly sites: Site[];
+  private readonly near: (box: Box) => Site[];
+
+  constructor(
+    prospects: Prospect[],
+    private readonly offLimits: OffLimits,
+  ) {
+    this.sites = prospects.map((prospect) => ({
+      prospect,
+      shape: prospect.shape,
+      centre: centreOf(prospect.shape.box),
+      entrances: undefined,
+      pin: undefined,
+      cost: Infinity,
+      obstacle: 'out of reach',
+    }));
+    this.near = indexShapes(this.sites, REACH_M);
+  }
+
+  /** Entrances must all be added before the first way. */
+  addEntrance(entrance: Point): void {
+    for (const site of this.near(boxAt(entrance))) {
+      const outline: Shape = { ...site.shape, form: 'line' };
+      if (site.shape.form === 'area' && nearestPoint(outline, entrance).gapM < ON_OUTLINE_M) {
+        (site.entrances ??= []).push(entrance);
+      }
+    }
+  }
+
+  addWay(line: Float64Array): void {
+    const sites = this.near(boxOfLine(line));
+    if (sites.length === 0) return;
+    const way: Shape = { form: 'line', lines: [Array.from(line)], box: boxOfLine(line) };
+    for (const site of sites) {
+      for (const entrance of site.entrances ?? []) {
+        const { point, gapM } = nearestPoint(way, entrance);
+        this.offer(site, entrance, point, ENTRANCE_COST + gapM);
+      }
+      if (site.shape.form === 'point') this.standAt(site, nearestPoint(way, site.centre).point);
+      else this.walkAlong(site, way);
+    }
+  }
+
+  addWalkableArea(area: Shape): void {
+    for (const site of this.near(area.box))
+      this.standAt(site, nearestPoint(area, site.centre).point);
+  }
+
+  private walkAlong(site: Site, way: Shape): void {
+    if (nearestPoint(way, site.centre).gapM >= site.cost) return;
+    const line = way.lines[0]!;
+    for (let i = 2; i < line.length; i += 2) {
+      const from = { lon: line[i - 2]!, lat: line[i - 1]! };
+      const to = { lon: line[i]!, lat: line[i + 1]! };
+      const steps = Math.ceil(distanceM(from, to) / STEP_M) || 1;
+      for (let step = 0; step <= steps; step++) {
+        this.standAt(site, {
+          lat: from.lat + ((to.lat - from.lat) * step) / steps,
+          lon: from.lon + ((to.lon - from.lon) * step) / steps,
+        });
+      }
+    }
+  }
+
+  private standAt(site: Site, foothold: Point): void {
+    const fromCentreM = distanceM(foothold, site.centre);
+    if (fromCentreM >= site.cost) return;
+    const { point, gapM } = nearestPoint(site.shape, foothold);
+    this.offer(site, point, foothold, fromCentreM + OFF_PATH_COST * gapM);
+  }
+
+  private offer(site: Site, point: Point, foothold: Point, cost: number): void {
+    if (cost >= site.cost) return;
+    const pin = rounded(point);
+    if (distanceM(pin, foothold) > REACH_M) return;
+    const grounds = this.offLimits.forbidding(pin, site.prospect);
+    if (grounds) site.obstacle = grounds.reason;
+    else Object.assign(site, { pin, cost });
+  }
+}

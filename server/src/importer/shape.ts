@@ -1,0 +1,101 @@
+import { METRES_PER_DEGREE, metresPerDegreeEast, type Point } from '@thataway/contract';
+import Flatbush from 'flatbush';
+
+import { type Box, widen } from '../places/box';
+import type { Geometry, Position } from './feature';
+
+/** A geometry made compact, since a country's places are all held at once. */
+export interface Shape {
+  form: 'point' | 'line' | 'area';
+  /** Each is lon, lat, lon, lat… An area's outer rings and holes are all here. */
+  lines: number[][];
+  box: Box;
+}
+
+export function linesOf(geometry: Geometry): Position[][] {
+  switch (geometry.type) {
+    case 'Point':
+      return [[geometry.coordinates, geometry.coordinates]];
+    case 'LineString':
+      return [geometry.coordinates];
+    case 'MultiPolygon':
+      return geometry.coordinates.flat();
+    default:
+      return geometry.coordinates;
+  }
+}
+
+export const formOf = ({ type }: Geometry): Shape['form'] =>
+  type === 'Point' ? 'point' : type.endsWith('Polygon') ? 'area' : 'line';
+
+export function toShape(geometry: Geometry): Shape {
+  const box: Box = [Infinity, Infinity, -Infinity, -Infinity];
+  const lines = linesOf(geometry).map((line) => {
+    const flat = new Array<number>(line.length * 2);
+    line.forEach(([lon, lat], index) => {
+      flat[index * 2] = lon;
+      flat[index * 2 + 1] = lat;
+      box[0] = Math.min(box[0], lon);
+      box[1] = Math.min(box[1], lat);
+      box[2] = Math.max(box[2], lon);
+      box[3] = Math.max(box[3], lat);
+    });
+    return flat;
+  });
+  return { form: formOf(geometry), lines, box };
+}
+
+export const isClosedLine = ({ form, lines }: Shape): boolean =>
+  form === 'line' && lines.every((line) => line[0] === line.at(-2) && line[1] === line.at(-1));
+
+export const centreOf = ([west, south, east, north]: Box): Point => ({
+  lat: (south + north) / 2,
+  lon: (west + east) / 2,
+});
+
+export const boxAt = ({ lat, lon }: Point): Box => [lon, lat, lon, lat];
+
+/** The diagonal of a box. */
+export const spanM = ([west, south, east, north]: Box): number =>
+  Math.hypot((east - west) * metresPerDegreeEast(south), (north - south) * METRES_PER_DEGREE);
+
+/** The point of a shape that is nearest to `from`, which is `from` itself inside an area. */
+export function nearestPoint(shape: Shape, from: Point): { point: Point; gapM: number } {
+  // Flat metres with `from` as the origin.
+  const eastScale = metresPerDegreeEast(from.lat);
+  let isInside = false;
+  let nearestSquared = Infinity;
+  let eastM = 0;
+  let northM = 0;
+  for (const line of shape.lines) {
+    for (let i = 2; i < line.length; i += 2) {
+      const x = (line[i - 2]! - from.lon) * eastScale;
+      const y = (line[i - 1]! - from.lat) * METRES_PER_DEGREE;
+      const dx = (line[i]! - line[i - 2]!) * eastScale;
+      const dy = (line[i + 1]! - line[i - 1]!) * METRES_PER_DEGREE;
+      const crossesEastward =
+        line[i - 1]! > from.lat !== line[i + 1]! > from.lat && x > (y * dx) / dy;
+      if (crossesEastward) isInside = !isInside;
+
+      const along = Math.min(1, Math.max(0, -(x * dx + y * dy) / (dx * dx + dy * dy || 1)));
+      const squared = (x + along * dx) ** 2 + (y + along * dy) ** 2;
+      if (squared < nearestSquared) {
+        nearestSquared = squared;
+        eastM = x + along * dx;
+        northM = y + along * dy;
+      }
+    }
+  }
+  if (isInside && shape.form === 'area') return { point: from, gapM: 0 };
+  const point = { lat: from.lat + northM / METRES_PER_DEGREE, lon: from.lon + eastM / eastScale };
+  return { point, gapM: Math.sqrt(nearestSquared) };
+}
+
+/** Answers which items' boxes, each widened by `marginM`, touch a given box. */
+export function indexShapes<Item extends { shape: Shape }>(items: Item[], marginM: number) {
+  if (items.length === 0) return (): Item[] => [];
+  const index = new Flatbush(items.length);
+  for (const { shape } of items) index.add(...widen(shape.box, marginM));
+  index.finish();
+  return (box: Box): Item[] => index.search(box[0], box[1], box[2], box[3]).map((i) => items[i]!);
+}

@@ -1,0 +1,35 @@
+import { noteRequestSchema, noteSchema } from '@thataway/contract';
+import { z } from 'zod';
+
+import { type Api, placeParamsSchema, type Routes } from '../http/routes';
+
+const pageQuerySchema = z.object({ before: z.coerce.number().int().positive().optional() });
+
+// A place need not be in the current import: its notes outlive it.
+export const noteRoutes: Routes = (api, { notes }, limits) => {
+  api.get(
+    '/places/:placeId/notes',
+    { schema: { params: placeParamsSchema, querystring: pageQuerySchema } },
+    ({ params, query }) => notes.page(params.placeId, query.before),
+  );
+
+  api.post(
+    '/places/:placeId/notes',
+    { schema: { params: placeParamsSchema, body: noteRequestSchema }, config: limits.post },
+    ({ params, body }, reply) => reply.code(201).send(notes.post(params.placeId, body)),
+  );
+
+  api.register(async (bodiless: Api) => {
+    // HTTP clients label an empty POST with whatever content type they like.
+    bodiless.removeAllContentTypeParsers();
+    bodiless.addContentTypeParser('*', { parseAs: 'buffer' }, async () => undefined);
+    bodiless.post(
+      '/notes/:id/report',
+      { schema: { params: noteSchema.pick({ id: true }) }, config: limits.post },
+      ({ params }, reply) => {
+        notes.report(params.id);
+        return reply.code(204).send();
+      },
+    );
+  });
+};

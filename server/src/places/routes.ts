@@ -1,0 +1,16 @@
+import { searchRequestSchema } from '@thataway/contract';
+
+import type { Routes } from '../http/routes';
+import { createSearch } from './search';
+
+export const placeRoutes: Routes = (api, { places, clock }, limits) => {
+  const search = createSearch(places);
+
+  api.get('/regions', () => ({ regions: places.regions() }));
+
+  api.post(
+    '/places/search',
+    { schema: { body: searchRequestSchema }, config: limits.search },
+    async ({ body }) => ({ places: await search(body, clock()) }),
+  );
+};

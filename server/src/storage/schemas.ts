@@ -1,0 +1,90 @@
+export interface Schema {
+  fileName: string;
+  /** Step n takes the file from version n to n + 1. Add steps; never edit a released one. */
+  migrations: string[];
+}
+
+/** What walkers wrote. It cannot be rebuilt. Times are epoch milliseconds. */
+export const WALKERS_SCHEMA: Schema = {
+  fileName: 'walkers.db',
+  migrations: [
+    `CREATE TABLE notes (
+       seq INTEGER PRIMARY KEY,
+       id TEXT NOT NULL UNIQUE COLLATE NOCASE,
+       place_id TEXT NOT NULL,
+       text TEXT, -- NULL once the operator has removed it
+       device_tag TEXT NOT NULL COLLATE NOCASE,
+       created_at INTEGER NOT NULL,
+       reports INTEGER NOT NULL DEFAULT 0
+     ) STRICT;
+     CREATE INDEX notes_by_place ON notes (place_id, seq) WHERE text IS NOT NULL;
+     CREATE INDEX notes_by_device ON notes (device_tag, place_id, created_at);
+     CREATE INDEX notes_reported ON notes (reports) WHERE reports > 0;
+
+     CREATE TABLE invites (
+       code TEXT PRIMARY KEY,
+       place_id TEXT NOT NULL,
+       place_name TEXT NOT NULL,
+       kind TEXT NOT NULL,
+       lat REAL NOT NULL,
+       lon REAL NOT NULL,
+       duration_min INTEGER NOT NULL,
+       mode TEXT NOT NULL,
+       expires_at INTEGER NOT NULL
+     ) STRICT, WITHOUT ROWID;
+     CREATE INDEX invites_by_expiry ON invites (expires_at);
+
+     CREATE TABLE subscriptions (
+       push_token TEXT NOT NULL,
+       place_id TEXT NOT NULL,
+       created_at INTEGER NOT NULL,
+       after_event INTEGER NOT NULL,
+       PRIMARY KEY (push_token, place_id)
+     ) STRICT, WITHOUT ROWID;
+
+     -- AUTOINCREMENT, because phones hold these numbers as cursors after the rows are purged.
+     CREATE TABLE note_events (
+       seq INTEGER PRIMARY KEY AUTOINCREMENT,
+       place_id TEXT NOT NULL,
+       note_id TEXT NOT NULL COLLATE NOCASE,
+       created_at INTEGER NOT NULL
+     ) STRICT;
+     CREATE INDEX note_events_by_place ON note_events (place_id, seq);
+     CREATE INDEX note_events_by_age ON note_events (created_at);`,
+  ],
+};
+
+/** A file of its own, so that a long import never holds the lock that a note needs. */
+export const PLACES_SCHEMA: Schema = {
+  fileName: 'places.db',
+  migrations: [
+    `CREATE TABLE regions (
+       id INTEGER PRIMARY KEY,
+       name TEXT NOT NULL UNIQUE,
+       practice INTEGER NOT NULL,
+       start_lat REAL NOT NULL,
+       start_lon REAL NOT NULL
+     ) STRICT;
+
+     CREATE TABLE places (
+       id INTEGER PRIMARY KEY,
+       place_id TEXT NOT NULL UNIQUE,
+       region_id INTEGER NOT NULL,
+       name TEXT NOT NULL,
+       kind TEXT NOT NULL,
+       lat REAL NOT NULL,
+       lon REAL NOT NULL,
+       opening_hours TEXT,
+       time_zone TEXT
+     ) STRICT;
+     CREATE INDEX places_by_region ON places (region_id);
+
+     CREATE VIRTUAL TABLE place_index USING rtree (id, south, north, west, east);
+     CREATE TRIGGER place_added AFTER INSERT ON places BEGIN
+       INSERT INTO place_index VALUES (new.id, new.lat, new.lat, new.lon, new.lon);
+     END;
+     CREATE TRIGGER place_removed AFTER DELETE ON places BEGIN
+       DELETE FROM place_index WHERE id = old.id;
+     END;`,
+  ],
+};

@@ -1,29 +1,40 @@
 import { execFileSync } from 'node:child_process';
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
 
 import { MOBILE } from './paths';
 
-/** Bundles the app for release into `outputDir`, without contacting Expo. */
-export function exportApp(
-  platform: 'web' | 'ios' | 'android',
-  outputDir: string,
-  { flags = [], settings = {} }: { flags?: string[]; settings?: Record<string, string> } = {},
-): void {
+export type Platform = 'web' | 'ios' | 'android';
+
+/**
+ * Bundles the app for release into `outputDir`, without contacting Expo, and answers the paths of
+ * the bundles and any source maps. Phone bundles made here are for checking, not for shipping.
+ */
+export function exportApp(platform: Platform, outputDir: string, ...flags: string[]): string[] {
   const expo = require.resolve('expo/bin/cli', { paths: [MOBILE] });
+  const isPhone = platform !== 'web';
+  // Hermes's compiler does not run on every machine.
+  const phoneFlags = isPhone ? ['--no-bytecode'] : [];
+
   execFileSync(
     process.execPath,
-    [expo, 'export', '--platform', platform, '--output-dir', outputDir, ...flags],
+    [expo, 'export', '--platform', platform, '--output-dir', outputDir, ...phoneFlags, ...flags],
     {
       cwd: MOBILE,
-      // mobile/.env.local points a developer's phone at their server, and must not reach a package.
       env: {
         ...process.env,
+        ...(isPhone && { EXPO_PUBLIC_API_URL: 'https://thataway.invalid' }),
+        // mobile/.env.local points a developer's phone at their server, and must not reach a package.
+        EXPO_NO_DOTENV: '1',
         EXPO_OFFLINE: '1',
         EXPO_NO_TELEMETRY: '1',
-        EXPO_NO_DOTENV: '1',
-        ...settings,
       },
       // Quiet unless it fails, and then the error carries what Expo said.
       stdio: ['ignore', 'ignore', 'pipe'],
+      encoding: 'utf8',
     },
   );
+
+  const bundles = join(outputDir, '_expo/static/js', platform);
+  return readdirSync(bundles).map((name) => join(bundles, name));
 }

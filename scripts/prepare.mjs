@@ -1,0 +1,11 @@
+// npm runs `prepare` when it packs, when it installs from git, and after every plain install in a
+// clone. Only the first two need a build, and only they set `npm_package_resolved`.
+import { execSync } from 'node:child_process';
+
+if (process.env.npm_package_resolved) {
+  // The outer command's `--global` or `--dry-run` must not reach the install that the build needs.
+  const outer = /^npm_(package_resolved|config_(global|dry_run|location))$/i;
+  const env = Object.fromEntries(Object.entries(process.env).filter(([name]) => !outer.test(name)));
+  // Standard output is left to `npm pack`, which prints the file's name there.
+  execSync('npm run -s build', { env, stdio: ['ignore', process.stderr, process.stderr] });
+}

@@ -2,7 +2,7 @@ import { kindSchema } from '@thataway/contract';
 import { z } from 'zod';
 
 import { type ArrivedCapsule, arrivedSchema } from '@/lib/capsules/capsule';
-import { createShelf } from '@/lib/storage/shelf';
+import { createShelf, useStored } from '@/lib/storage/shelf';
 
 /** A place that was reached, and so the only form in which screens can learn a name. */
 export type Visit = ArrivedCapsule;
@@ -37,3 +37,5 @@ export function recordVisit(visit: Visit): void {
 
 export const isFirstOfKind = ({ kind, trip }: Visit): boolean =>
   kindProgress.read(kind)?.firstFoundAt === trip.endedAt;
+
+export const useVisit = (tripId: string): Visit | undefined => useStored(() => visits.read(tripId));

@@ -1,0 +1,43 @@
+import type { Invite, Point } from '@thataway/contract';
+
+import { timeOrderedId } from '@/lib/random/random';
+
+import { type Capsule, capsules, type WaitingCapsule } from './capsule';
+
+const isWaiting = (capsule: Capsule | undefined): capsule is WaitingCapsule =>
+  capsule?.state === 'sealed' || capsule?.state === 'held';
+
+/** Capsules whose trip has not begun, newest first. */
+export const waitingCapsules = (): WaitingCapsule[] => capsules.list().filter(isWaiting);
+
+export function waitingCapsule(id: string): WaitingCapsule | undefined {
+  const capsule = capsules.read(id);
+  return isWaiting(capsule) ? capsule : undefined;
+}
+
+/** Saves a new capsule, in one write with the discarding of any it replaces, and answers its id. */
+export function sealCapsule(
+  { placeId, placeName, kind, lat, lon, durationMin, mode }: Omit<Invite, 'expiresAt'>,
+  drawPoint: Point,
+  { friendsCode, replacingId }: { friendsCode?: string; replacingId?: string } = {},
+): string {
+  const now = new Date();
+  const id = replacingId ?? timeOrderedId(now.getTime());
+  capsules.write(id, {
+    id,
+    placeId,
+    placeName,
+    kind,
+    lat,
+    lon,
+    durationMin,
+    mode,
+    state: 'sealed',
+    createdAt: now.toISOString(),
+    heldAt: null,
+    inviteCode: friendsCode ?? null,
+    joined: friendsCode !== undefined,
+    drawPoint: { lat: drawPoint.lat, lon: drawPoint.lon },
+  });
+  return id;
+}

@@ -1,0 +1,22 @@
+import { sendSubscriptions, unsubscribeAll } from '@/lib/alerts/subscriptions';
+import { clearToasts } from '@/lib/feedback/toast';
+import { clearNotifications } from '@/lib/notifications/notifications';
+import { erasePhotos } from '@/lib/photos/photoStore';
+import { recordsDisk, routesDisk } from '@/lib/storage/disk';
+import { forgetCaches } from '@/lib/storage/shelf';
+import { resumeTrip, stopTracking } from '@/lib/trip/runner';
+
+/** Leaves only the unsubscribes that the server has yet to hear, and those only until it has. */
+export async function eraseAll(): Promise<void> {
+  await stopTracking();
+  // Photos first: killed halfway, the app must not look empty while they remain.
+  await Promise.all([erasePhotos(), clearNotifications()]);
+  unsubscribeAll(() => {
+    routesDisk.erase();
+    recordsDisk.erase();
+    forgetCaches();
+  });
+  clearToasts();
+  resumeTrip();
+  void sendSubscriptions();
+}

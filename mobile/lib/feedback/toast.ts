@@ -1,0 +1,39 @@
+import { create } from 'zustand';
+
+import { DiskFullError } from '@/lib/storage/disk';
+
+export interface Toast {
+  text: string;
+  /** A toast with a link waits to be followed or dismissed. Others go by themselves. */
+  link?: { label: string; url: string };
+}
+
+/** Oldest first. */
+export const useToasts = create<Toast[]>(() => []);
+
+const MOST_SHOWN = 2;
+
+/** A passing toast replaces the last passing one, and never pushes a waiting one out. */
+export function showToast(text: string, { link }: Omit<Toast, 'text'> = {}): void {
+  const waiting = useToasts.getState().filter((toast) => toast.link && toast.text !== text);
+  useToasts.setState([...waiting, { text, link }], true);
+}
+
+export const useShownToasts = (): Toast[] => useToasts().slice(-MOST_SHOWN);
+
+export const dismissToast = (toast: Toast): void =>
+  useToasts.setState((toasts) => toasts.filter((other) => other !== toast), true);
+
+export const clearToasts = (): void => useToasts.setState([], true);
+
+export const STORAGE_FULL = 'Storage is full, so that wasn’t saved. Free some space and try again.';
+
+/** Runs what the walker asked for, and tells them if a full disk stopped it. */
+export async function reportingFullDisk(action: () => unknown): Promise<void> {
+  try {
+    await action();
+  } catch (error) {
+    if (!(error instanceof DiskFullError)) throw error;
+    showToast(STORAGE_FULL);
+  }
+}

@@ -1,0 +1,8 @@
+import { codeSchema, tidyCode } from '@thataway/contract';
+
+/** The code in whatever was typed or pasted, which may be a friend's whole message. */
+export function readTypedCode(typed: string): string | undefined {
+  const asTyped = codeSchema.safeParse(tidyCode(typed)).data;
+  // Inside a sentence only capitals count, or any six-letter word would pass for a code.
+  return asTyped ?? typed.split(/[^\p{L}\d]+/u).find((word) => codeSchema.safeParse(word).success);
+}

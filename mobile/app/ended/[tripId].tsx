@@ -1,0 +1,12 @@
+import { useMemo } from 'react';
+
+import { ReturnHome } from '@/components/navigation/ReturnHome';
+import { useTripId } from '@/components/navigation/useTripId';
+import { EndedScreen } from '@/components/trip/EndedScreen';
+import { readFinishedTrip } from '@/lib/journal/finishedTrip';
+
+export default function EndedRoute() {
+  const tripId = useTripId();
+  const finished = useMemo(() => readFinishedTrip(tripId), [tripId]);
+  return finished?.place === null ? <EndedScreen {...finished} /> : <ReturnHome />;
+}

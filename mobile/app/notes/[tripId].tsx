@@ -1,0 +1,9 @@
+import { Unavailable } from '@/components/navigation/Unavailable';
+import { useTripId } from '@/components/navigation/useTripId';
+import { NotesScreen } from '@/components/notes/NotesScreen';
+import { useVisit } from '@/lib/collection/visits';
+
+export default function NotesRoute() {
+  const visit = useVisit(useTripId());
+  return visit ? <NotesScreen key={visit.id} visit={visit} /> : <Unavailable />;
+}

@@ -1,0 +1,70 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Across, Column } from '@/components/ui/Stacks';
+import { StatePanel } from '@/components/ui/StatePanel';
+import { reportingFullDisk } from '@/lib/feedback/toast';
+import { addPhoto, type PhotoSource, recoverPhoto } from '@/lib/journal/draftPhoto';
+import { changeDraft } from '@/lib/journal/drafts';
+import { openSystemSettings } from '@/lib/position/access';
+import { radius } from '@/lib/theme/tokens';
+import { useColors } from '@/lib/theme/useColors';
+
+import { Photo } from './Photo';
+
+const PROBLEMS = {
+  camera: 'The camera isn’t allowed',
+  library: 'Photos aren’t allowed',
+  unreadable: 'That file isn’t a photo we can read',
+};
+
+export function EntryPhoto({ tripId, photoUri }: { tripId: string; photoUri: string | null }) {
+  const colors = useColors();
+  const [problem, setProblem] = useState<keyof typeof PROBLEMS>();
+  useEffect(() => void reportingFullDisk(() => recoverPhoto(tripId)), [tripId]);
+
+  async function add(source: PhotoSource) {
+    const status = await addPhoto(tripId, source);
+    setProblem(status === 'denied' ? source : status === 'unreadable' ? status : undefined);
+  }
+
+  return (
+    <Column>
+      {photoUri && (
+        <View style={[styles.frame, { backgroundColor: colors.well }]}>
+          <Photo photoUri={photoUri} label="Your photo" />
+        </View>
+      )}
+      <Across>
+        <Button label="Camera" icon="camera-outline" grow onPress={() => add('camera')} />
+        <Button label="Library" icon="images-outline" grow onPress={() => add('library')} />
+        {photoUri && (
+          <Button
+            label="Remove photo"
+            icon="close"
+            iconOnly
+            onPress={() => changeDraft(tripId, { photoUri: null })}
+          />
+        )}
+      </Across>
+      {problem && (
+        <StatePanel
+          banner
+          tone="warning"
+          icon="image-outline"
+          title={PROBLEMS[problem]}
+          body="You can still save the entry with text only."
+        >
+          {problem !== 'unreadable' && openSystemSettings && (
+            <Button label="Open Settings" onPress={openSystemSettings} />
+          )}
+        </StatePanel>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { aspectRatio: 4 / 3, borderRadius: radius.lg, overflow: 'hidden' },
+});

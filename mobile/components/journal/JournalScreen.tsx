@@ -1,0 +1,34 @@
+import { FlatList } from 'react-native';
+
+import { Heading } from '@/components/ui/Heading';
+import { Screen, screenContent } from '@/components/ui/Screen';
+import { StatePanel } from '@/components/ui/StatePanel';
+import { entries } from '@/lib/journal/entries';
+import { useStored } from '@/lib/storage/shelf';
+import { space } from '@/lib/theme/tokens';
+
+import { EntryRow } from './EntryRow';
+
+/** Lists ids: each row reads its own entry when it scrolls into view. */
+export function JournalScreen() {
+  const tripIds = useStored(entries.ids);
+  return (
+    <Screen inTabs ownScroll>
+      <FlatList
+        data={tripIds}
+        keyExtractor={(tripId) => tripId}
+        renderItem={({ item }) => <EntryRow tripId={item} />}
+        contentContainerStyle={screenContent}
+        ListHeaderComponent={<Heading kicker="Places you found" title="Journal" />}
+        ListHeaderComponentStyle={{ marginBottom: space.md }}
+        ListEmptyComponent={
+          <StatePanel
+            icon="book-outline"
+            title="Your journal is empty"
+            body="Draw a place, walk there, and save it here with a photo and a few words."
+          />
+        }
+      />
+    </Screen>
+  );
+}

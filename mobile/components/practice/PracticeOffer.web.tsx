@@ -1,0 +1,26 @@
+import { Button } from '@/components/ui/Button';
+import { api } from '@/lib/api/client';
+import { showToast } from '@/lib/feedback/toast';
+import { beginPractice, usePracticeWalk } from '@/lib/practice/practiceWalk.web';
+
+import type { PracticeOfferProps } from './PracticeOffer';
+
+export function PracticeOffer({ onBegin }: PracticeOfferProps) {
+  const active = usePracticeWalk((walk) => walk.active);
+
+  async function begin() {
+    const answer = await api.regions();
+    const region = answer.ok ? answer.value.regions[0] : undefined;
+    if (!region)
+      return showToast('Couldn’t reach the server. Check your connection and try again.');
+    beginPractice(region.start);
+    showToast(
+      `You are pretending to be in ${region.name}.${region.practice ? ' Its places are made up.' : ''}`,
+    );
+    await onBegin();
+  }
+
+  return active ? null : (
+    <Button label="Try a practice walk" icon="desktop-outline" onPress={begin} />
+  );
+}

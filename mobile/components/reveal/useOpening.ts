@@ -1,0 +1,38 @@
+import { useEffect, useState } from 'react';
+import {
+  Easing,
+  ReduceMotion,
+  useReducedMotion,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { useTrip } from '@/lib/capsules/sealed';
+import type { Visit } from '@/lib/collection/visits';
+import { useIsForeground } from '@/lib/lifecycle/useIsForeground';
+import { motionMs } from '@/lib/theme/tokens';
+import { dismissEnding } from '@/lib/trip/runner';
+
+const OPENING_MS = 1200;
+
+/** Opens the capsule once, and only when someone is looking: arrival often happens in a pocket. */
+export function useOpening(visit: Visit) {
+  const [wasUnseen] = useState(useTrip()?.capsuleId === visit.id);
+  const [isOpen, setIsOpen] = useState(!wasUnseen);
+  const opened = useSharedValue(wasUnseen ? 0 : 1);
+  const isForeground = useIsForeground();
+  const duration = useReducedMotion() ? motionMs.slow : OPENING_MS;
+
+  useEffect(() => {
+    if (!isForeground) return;
+    dismissEnding(visit.id);
+    // Reduce Motion already gets a plain fade, which must not be skipped as well.
+    opened.set(
+      withTiming(1, { duration, easing: Easing.linear, reduceMotion: ReduceMotion.Never }),
+    );
+    const timer = setTimeout(() => setIsOpen(true), duration);
+    return () => clearTimeout(timer);
+  }, [isForeground, visit.id, opened, duration]);
+
+  return { opened, isOpen };
+}

@@ -1,0 +1,46 @@
+import { useEffect, useState } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { Column } from '@/components/ui/Stacks';
+import { StatePanel } from '@/components/ui/StatePanel';
+import { Toggle } from '@/components/ui/Toggle';
+import { turnAlertsOff, turnAlertsOn } from '@/lib/alerts/alerts';
+import { useIsForeground } from '@/lib/lifecycle/useIsForeground';
+import { checkNotificationAccess } from '@/lib/notifications/notifications';
+import { openSystemSettings } from '@/lib/position/access';
+import { useSettings } from '@/lib/settings/settings';
+
+export function AlertsToggle() {
+  const { noteAlerts } = useSettings();
+  const [denied, setDenied] = useState(false);
+  const isForeground = useIsForeground();
+
+  useEffect(() => {
+    if (isForeground)
+      void checkNotificationAccess().then((access) => setDenied(access === 'denied'));
+  }, [isForeground]);
+
+  const change = async (on: boolean) => (on ? setDenied(!(await turnAlertsOn())) : turnAlertsOff());
+
+  return (
+    <Column>
+      <Toggle
+        label="Note notifications"
+        meta="When someone leaves a note at a place you’ve found. While this is on, the server keeps a list of those places."
+        value={noteAlerts && !denied}
+        onChange={change}
+      />
+      {denied && (
+        <StatePanel
+          banner
+          tone="warning"
+          icon="notifications-off-outline"
+          title="Notifications aren’t allowed"
+          body="So note alerts are off, and a locked phone may not tap you when you’re close."
+        >
+          {openSystemSettings && <Button label="Open Settings" onPress={openSystemSettings} />}
+        </StatePanel>
+      )}
+    </Column>
+  );
+}

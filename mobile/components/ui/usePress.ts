@@ -1,0 +1,26 @@
+import { useRef, useState } from 'react';
+
+import { reportingFullDisk } from '@/lib/feedback/toast';
+
+/** Wraps an action so that it cannot run twice at once, shows as busy and reports a full disk. */
+export function usePress<Args extends unknown[]>(action: (...args: Args) => unknown) {
+  const isRunning = useRef(false);
+  const [busy, setBusy] = useState(false);
+
+  async function press(...args: Args) {
+    if (isRunning.current) return;
+    isRunning.current = true;
+    try {
+      await reportingFullDisk(() => {
+        const result = action(...args);
+        if (result instanceof Promise) setBusy(true);
+        return result;
+      });
+    } finally {
+      isRunning.current = false;
+      setBusy(false);
+    }
+  }
+
+  return { press, busy };
+}

@@ -7,19 +7,19 @@ import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import type { Readable } from 'node:stream';
 
-import { allowScripts } from '../package.json';
+import { allowScripts, name, version } from '../package.json';
 import { ROOT } from './paths';
 import { scratchFolder } from './scratch';
 
 const GIVE_UP_MS = 60_000;
 
 const npm = (cwd: string, ...args: string[]) =>
-  execFileSync('npm', [...args, '--loglevel=error'], { cwd, encoding: 'utf8' }).trim();
+  execFileSync('npm', [...args, '--loglevel=error'], { cwd, stdio: 'inherit' });
 
 function install(folder: string): string {
-  const tarball = npm(ROOT, 'pack', '--pack-destination', folder);
+  npm(ROOT, 'pack', '--pack-destination', folder);
   writeFileSync(join(folder, 'package.json'), JSON.stringify({ allowScripts }));
-  npm(folder, 'install', '--no-audit', '--no-fund', `./${tarball}`);
+  npm(folder, 'install', '--no-audit', '--no-fund', `./${name}-${version}.tgz`);
   assert(!existsSync(join(folder, 'node_modules/expo')), 'The package brought Expo along.');
   return join(folder, 'node_modules/.bin/thataway');
 }

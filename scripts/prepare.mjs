@@ -6,6 +6,6 @@ if (process.env.npm_package_resolved) {
   // The outer command's `--global` or `--dry-run` must not reach the install that the build needs.
   const outer = /^npm_(package_resolved|config_(global|dry_run|location))$/i;
   const env = Object.fromEntries(Object.entries(process.env).filter(([name]) => !outer.test(name)));
-  // Standard output is left to `npm pack`, which prints the file's name there.
+  // Standard output is left to npm, which may be writing JSON there.
   execSync('npm run -s build', { env, stdio: ['ignore', process.stderr, process.stderr] });
 }

@@ -9,7 +9,7 @@ export type Located =
   { ok: true; point: Point } | { ok: false; reason: 'denied' | 'approximate' | 'off' | 'no-fix' };
 
 const FRESH_MS = 10 * SECOND_MS;
-const LIMIT_MS = 12 * SECOND_MS;
+const LIMIT_MS = 10 * SECOND_MS;
 
 const isFreshAndUsable = (fix: RawFix | null): fix is RawFix & Fix =>
   fix !== null && isUsable(fix) && Date.now() - fix.t <= FRESH_MS;

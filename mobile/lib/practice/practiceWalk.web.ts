@@ -1,6 +1,7 @@
 import { compassDeg, MINUTE_MS, type Point, SECOND_MS, SPEED_M_PER_MIN } from '@thataway/contract';
 import { z } from 'zod';
 import { create } from 'zustand';
+import { shallow } from 'zustand/shallow';
 
 import { activeCapsule } from '@/lib/capsules/capsule';
 import type { HeadingListener } from '@/lib/compass/angles';
@@ -33,7 +34,9 @@ function view() {
 
 /** A mirror of the shelf, so that a reload keeps the practice walk and Erase ends it. */
 export const usePracticeWalk = create(view);
-stored.subscribe(() => usePracticeWalk.setState(view()));
+stored.subscribe(() => {
+  if (!shallow(view(), usePracticeWalk.getState())) usePracticeWalk.setState(view());
+});
 
 function change(by: (practice: Practice) => Partial<Practice>): void {
   const practice = shelf.read(ID);

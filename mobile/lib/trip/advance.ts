@@ -8,10 +8,10 @@ import { appendRoute } from '@/lib/route/routeStore';
 import { readSettings } from '@/lib/settings/settings';
 import { recordsDisk } from '@/lib/storage/disk';
 
-import { distanceWalkedM, type Goal, type Step } from './engine';
+import { type Goal, routePointsOf, type Step } from './engine';
 import { useGuidance } from './guidance';
 import { NO_PROGRESS, type Progress } from './progress';
-import { finished } from './trip';
+import { finished, withProgress } from './trip';
 
 export const goalOf = ({ mode, lat, lon, trip }: ActiveCapsule): Goal => ({
   mode,
@@ -23,13 +23,7 @@ export const progressOf = ({ trip }: ActiveCapsule): Progress =>
   trip.progress ?? { ...NO_PROGRESS, close: trip.closeTapFired };
 
 function capsuleAfter(capsule: ActiveCapsule, progress: Progress): ActiveCapsule | ArrivedCapsule {
-  const trip = {
-    ...capsule.trip,
-    progress,
-    distanceM: distanceWalkedM(progress),
-    closeTapFired: progress.close,
-    arrived: progress.arrived,
-  };
+  const trip = withProgress(capsule.trip, progress);
   if (!progress.arrived) return { ...capsule, trip };
   // A batch can come minutes after the arrival that it holds.
   const arrivedAtMs = Math.min(progress.track?.fix.t ?? Infinity, Date.now());
@@ -41,8 +35,7 @@ function capsuleAfter(capsule: ActiveCapsule, progress: Progress): ActiveCapsule
  * between any two loses nothing.
  */
 export function save(capsule: ActiveCapsule, step: Step): ActiveCapsule | ArrivedCapsule {
-  const points = step.effects.flatMap((effect) => (effect.kind === 'route' ? [effect.fix] : []));
-  const isRouteSaved = appendRoute(capsule.trip.id, points);
+  const isRouteSaved = appendRoute(capsule.trip.id, routePointsOf(step));
   const next = capsuleAfter(capsule, step.progress);
   const isCapsuleSaved = capsules.writeOrRemember(next.id, next);
   if (next.state === 'arrived') {

@@ -69,7 +69,10 @@ export function onClock(goal: Goal, progress: Progress, nowMs: number): Step {
   const { hold } = progress;
   const unchanged: Step = { progress, effects: [] };
   if (!hold || nowMs < hold.untilMs) return unchanged;
-  return hold.readings.reduce((step, reading) => believe(goal, step, reading), unchanged);
+  const step = hold.readings.reduce((soFar, reading) => believe(goal, soFar, reading), unchanged);
+  // It may still be a long wild spell, and then the way back must not be doubted as long again.
+  const track = step.progress.track && { ...step.progress.track, support: 0 };
+  return { ...step, progress: { ...step.progress, track } };
 }
 
 /** Believes a reading that follows from the track, and holds one that does not. */
@@ -119,6 +122,9 @@ export function onFixes(goal: Goal, start: Progress, fixes: readonly RawFix[]): 
   }
   return { progress, effects };
 }
+
+export const routePointsOf = ({ effects }: Step): Fix[] =>
+  effects.flatMap((effect) => (effect.kind === 'route' ? [effect.fix] : []));
 
 export const distanceWalkedM = ({ track }: Progress): number =>
   track ? walkedM(track.odometer, track.fix) : 0;

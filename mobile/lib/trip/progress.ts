@@ -1,4 +1,3 @@
-import { pointSchema } from '@thataway/contract';
 import { z } from 'zod';
 
 import { fixSchema } from '../position/fix';
@@ -17,7 +16,7 @@ const trackSchema = z.object({
   /** How many distinct fixes in a row agree on it. */
   support: z.number(),
   odometer: odometerSchema,
-  lastRoutePoint: pointSchema,
+  lastRoutePoint: fixSchema,
 });
 export type Track = z.infer<typeof trackSchema>;
 

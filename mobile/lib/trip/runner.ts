@@ -31,16 +31,19 @@ const SUSPECT_QUIET_MS = 2 * SECOND_MS;
  * When the latest reading was delivered. The engine's clock runs on from that reading's own time,
  * so neither a late batch nor a receiver whose clock differs from the phone's cuts a hold short.
  */
-let heardAtMs = 0;
-const quietMs = () => Math.max(0, Date.now() - heardAtMs);
+let heardAtMs: number | undefined;
+let listeningSinceMs = 0;
+const quietMs = () => Math.max(0, Date.now() - (heardAtMs ?? listeningSinceMs));
 
 function publish(capsule: ActiveCapsule, progress = progressOf(capsule)): void {
   const position =
     shownPosition(progress, quietMs()) ?? lastKnown.getState().fix ?? capsule.drawPoint;
+  // A reading saved before a restart says nothing of the signal now.
+  const latest = heardAtMs === undefined ? null : progress.latest;
   useGuidance.setState({
     ...pointFrom(position, capsule),
     close: progress.close,
-    signal: signalOf(progress, capsule, quietMs()),
+    signal: signalOf({ ...progress, latest }, capsule, quietMs()),
   });
 }
 
@@ -87,7 +90,7 @@ function tick(): void {
 }
 
 function follow(capsule: ActiveCapsule): void {
-  heardAtMs = Date.now();
+  listeningSinceMs = Date.now();
   publish(capsule);
   startSensors((fixes) => void takeFixes(fixes), tick);
 }
@@ -117,6 +120,7 @@ export async function startTrip(capsuleId: string): Promise<void> {
   };
   capsules.write(capsuleId, capsule);
   appendRoute(capsule.trip.id, startPoint(nowMs));
+  heardAtMs = undefined;
   clearGuidance();
   follow(capsule);
 }
@@ -167,14 +171,7 @@ export function dismissEnding(capsuleId: string): void {
 
 /** Picks up after a launch, a kill or an erase: finishes what was cut short, and stops strays. */
 export function resumeTrip(): void {
-  if (isStoreInDoubt()) {
-    const waiting = AppState.addEventListener('change', () => {
-      waiting.remove();
-      forgetCaches();
-      resumeTrip();
-    });
-    return;
-  }
+  if (isStoreInDoubt()) return forgetCaches();
   for (const capsule of capsules.list()) if (capsule.state === 'arrived') recordVisit(capsule);
   const capsule = activeCapsule();
   if (capsule) follow(capsule);

@@ -47,9 +47,9 @@ export async function refreshAccess(): Promise<void> {
   if (access === 'granted') asker.restart();
 }
 
-/** Starts everything that a trip keeps running. */
+/** Starts everything that a trip keeps running, unless it is running already. */
 export function startSensors(onFixes: FixListener, onTick: () => void): void {
-  session?.stop();
+  if (session) return;
   let stopWatch: (() => void) | undefined;
 
   function restart(): void {

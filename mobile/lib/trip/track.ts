@@ -8,7 +8,7 @@ const LEAST_SLACK_M = 30;
 /** Long enough for the next fix of a one-a-second receiver to have its say. */
 const SHORTEST_HOLD_S = 1.5;
 /** Most wild spells are over by now, and a true jump is still believed within ten seconds. */
-export const LONGEST_HOLD_S = 8;
+const LONGEST_HOLD_S = 8;
 const JUMP_M_PER_HELD_SECOND = 15;
 
 /** Whether the walker could have got from one fix to the next. */

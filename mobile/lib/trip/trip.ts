@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { progressSchema } from './progress';
+import { distanceWalkedM } from './engine';
+import { type Progress, progressSchema } from './progress';
 
 export const tripSchema = z.object({
   id: z.string(),
@@ -16,6 +17,14 @@ export const tripSchema = z.object({
   clockShiftMs: z.number().optional(),
 });
 export type Trip = z.infer<typeof tripSchema>;
+
+export const withProgress = (trip: Trip, progress: Progress): Trip => ({
+  ...trip,
+  progress,
+  distanceM: distanceWalkedM(progress),
+  closeTapFired: progress.close,
+  arrived: progress.arrived,
+});
 
 /** The trip as it is kept once over: the spec's fields, and no position. */
 export function finished(trip: Trip, endedAtMs: number): Trip {

@@ -1,0 +1,258 @@
+import { device } from '@/testing/fakeMmkv';
+import { phone } from '@/testing/fakePhone';
+import { approach, fixAt, launch, sealedCapsule, START_MS } from '@/testing/tripFixtures';
+
+const wait = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
+const everythingStored = () => JSON.stringify([...device.files.values()].map((file) => [...file]));
+let app;
+
+async function walk(...fixes) {
+  for (const fix of fixes) {
+    await wait(Math.max(0, fix.t - Date.now()));
+    await phone.deliver(fix);
+  }
+  await wait();
+}
+
+async function start() {
+  await app.startTrip('capsule');
+  await wait();
+}
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: START_MS });
+  phone.kill();
+  app = launch();
+  app.capsules.write('capsule', sealedCapsule());
+});
+
+describe('starting', () => {
+  test('is active and pointing before anything is awaited', () => {
+    void app.startTrip('capsule');
+    expect(app.activeCapsule().id).toBe('capsule');
+    expect(app.guidance()).toMatchObject({
+      distanceM: expect.closeTo(900, 0),
+      bearingDeg: expect.any(Number),
+      signal: 'waiting',
+    });
+  });
+
+  test('twice, or with another capsule, makes one trip', async () => {
+    app.capsules.write('other', sealedCapsule('other'));
+    await start();
+    const { trip } = app.activeCapsule();
+    await Promise.all([start(), app.startTrip('other')]);
+    app.resumeTrip();
+    await wait();
+    expect(app.activeCapsule().trip).toEqual(trip);
+    expect(app.capsules.read('other').state).toBe('sealed');
+    expect(phone.running()).toEqual(['watch', 'task']);
+  });
+
+  test('on a full disk fails and starts nothing', async () => {
+    device.writesLeft = 0;
+    await expect(app.startTrip('capsule')).rejects.toThrow('Storage is full');
+    expect(app.capsules.read('capsule').state).toBe('sealed');
+    expect(phone.running()).toEqual([]);
+  });
+
+  test('asks for every fix, with no pauses, in a foreground service', async () => {
+    await start();
+    expect([...phone.registrations.values()]).toMatchObject([
+      {
+        accuracy: 6,
+        timeInterval: 1000,
+        distanceInterval: 0,
+        pausesUpdatesAutomatically: false,
+        foregroundService: {},
+      },
+    ]);
+  });
+
+  test('puts the position just found at the head of the route', async () => {
+    phone.cachedFix = fixAt(0, 880);
+    await require('@/lib/position/locate').locate();
+    await start();
+    expect(app.guidance().distanceM).toBeCloseTo(880, 0);
+    expect(app.readRoute(app.activeCapsule().trip.id)).toMatchObject([
+      { lat: expect.closeTo(phone.cachedFix.lat, 4) },
+    ]);
+  });
+});
+
+describe('on screen', () => {
+  test('taps once, announces it, and arrives with a different cue', async () => {
+    await start();
+    await walk(fixAt(1, 160), fixAt(2, 140));
+    const { id } = app.activeCapsule().trip;
+    expect(app.guidance()).toMatchObject({ close: true, cue: { id: `${id}:close` } });
+    const { announceForAccessibility } = require('react-native').AccessibilityInfo;
+    expect(announceForAccessibility.mock.calls).toEqual([["You're close"]]);
+
+    await walk(fixAt(60, 200), fixAt(120, 140), fixAt(200, 30), fixAt(201, 30));
+    expect(phone.felt.map(({ style }) => style)).toEqual(['heavy', 'success']);
+    expect(app.visits.read(id).trip).toEqual({
+      id,
+      capsuleId: 'capsule',
+      startedAt: new Date(START_MS).toISOString(),
+      endedAt: new Date(START_MS + 201_000).toISOString(),
+      distanceM: expect.any(Number),
+      closeTapFired: true,
+      arrived: true,
+    });
+  });
+
+  test('plays only arrival when close comes in the same step', async () => {
+    await start();
+    await walk(fixAt(1, 900), fixAt(2, 30), fixAt(3, 30));
+    await wait(2000);
+    expect(phone.felt).toEqual([{ by: 'haptic', style: 'success' }]);
+  });
+
+  test('with haptics off, shows close and plays nothing, here or in a pocket', async () => {
+    app.changeSettings({ haptics: false });
+    await start();
+    await walk(fixAt(1, 140));
+    expect(app.guidance()).toMatchObject({ close: true, cue: null });
+    phone.setAppState('background');
+    await walk(fixAt(100, 30), fixAt(101, 30));
+    expect(app.capsules.read('capsule').state).toBe('arrived');
+    expect(phone.felt).toEqual([]);
+  });
+
+  test('shows a jump within three seconds, while the tap is still in doubt', async () => {
+    await start();
+    await walk(...approach(0, 900, 20), fixAt(20, 140));
+    expect(app.guidance().distanceM).toBeGreaterThan(800);
+    await wait(3000);
+    expect(app.guidance()).toMatchObject({ distanceM: expect.closeTo(140, 0), close: false });
+    await wait(5000);
+    expect(phone.felt).toHaveLength(1);
+  });
+
+  test('names each kind of poor signal, and keeps pointing from the last good fix', async () => {
+    await start();
+    await walk(fixAt(1, 60), fixAt(2, 700, 101));
+    expect(app.guidance()).toMatchObject({ signal: 'weak', distanceM: expect.closeTo(60, 0) });
+    await walk(fixAt(3, 35, 65));
+    expect(app.guidance().signal).toBe('almost-there');
+    await walk(fixAt(4, 45));
+    await wait(9000);
+    expect(app.guidance().signal).toBe('good');
+    await wait(1000);
+    expect(app.guidance().signal).toBe('none');
+  });
+
+  test.each([
+    ['off', { locationOn: false }],
+    ['denied', { locationStatus: 'denied' }],
+    ['approximate', { precise: false }],
+  ])('says when location is %s, and carries on once it is back', async (access, change) => {
+    await start();
+    Object.assign(phone, change);
+    phone.watchers.clear();
+    await wait(4000);
+    expect(app.guidance().access).toBe(access);
+
+    Object.assign(phone, { locationOn: true, locationStatus: 'granted', precise: true });
+    await wait(1000);
+    expect(app.guidance().access).toBe('granted');
+    expect(phone.running()).toEqual(['watch', 'task']);
+  });
+
+  test('keeps the screen awake only while no notification could reach a pocket', async () => {
+    phone.notificationStatus = 'denied';
+    await start();
+    expect(phone.running()).toContain('wake lock');
+    phone.notificationStatus = 'granted';
+    phone.setAppState('active');
+    await wait();
+    expect(phone.running()).toEqual(['watch', 'task']);
+  });
+
+  test('goes on when the clock is set back an hour', async () => {
+    await start();
+    await walk(fixAt(1, 170));
+    jest.setSystemTime(START_MS - 3_600_000);
+    await walk(...approach(-3600, 168, 101));
+    const { state, trip } = app.capsules.read('capsule');
+    expect(state).toBe('arrived');
+    expect(trip.distanceM).toBeCloseTo(132, 0);
+    expect(trip.endedAt >= trip.startedAt).toBe(true);
+    expect(app.readRoute(trip.id)).toHaveLength(10);
+  });
+
+  test('points, taps and arrives on a full disk, and says that it is unsaved', async () => {
+    await start();
+    const { id } = app.activeCapsule().trip;
+    device.writesLeft = 0;
+    await walk(fixAt(1, 140));
+    expect(app.guidance()).toMatchObject({ unsaved: true, close: true });
+    await walk(fixAt(100, 30), fixAt(101, 30));
+    expect(phone.felt).toHaveLength(2);
+    expect(app.readRoute(app.visits.read(id).trip.id)).toHaveLength(3);
+  });
+});
+
+describe('ending', () => {
+  const SECRETS = /Quillwort|osm-n77|bakery|KXW7PQ|60\.17\b/;
+
+  test.each([
+    ['arriving', () => walk(fixAt(1, 30), fixAt(2, 30))],
+    ['End trip', () => app.endTrip()],
+    ['Give up', () => app.giveUpTrip()],
+    ['erasing', () => app.stopTracking()],
+  ])('%s leaves no watcher, task, timer or wake lock', async (_, end) => {
+    phone.notificationStatus = 'denied';
+    await start();
+    expect(phone.running()).toEqual(['watch', 'task', 'wake lock']);
+    await end();
+    await wait();
+    expect(phone.running()).toEqual([]);
+    expect([jest.getTimerCount(), phone.appStateListeners.size]).toEqual([0, 0]);
+  });
+
+  test('before the sensors have started still stops them', async () => {
+    void app.startTrip('capsule');
+    app.giveUpTrip();
+    await wait();
+    expect(phone.running()).toEqual([]);
+  });
+
+  test('End trip erases the place and keeps the route until its summary is seen', async () => {
+    await start();
+    await walk(...approach(0, 900, 30));
+    app.endTrip();
+    const { state, trip } = app.capsules.read('capsule');
+    expect([state, Math.round(trip.distanceM)]).toEqual(['abandoned', 38]);
+    expect(app.readRoute(trip.id)).toHaveLength(4);
+    expect(everythingStored()).not.toMatch(SECRETS);
+    expect(app.guidance()).toMatchObject({ distanceM: null, bearingDeg: null });
+
+    app.dismissEnding('capsule');
+    expect([app.capsules.list(), app.readRoute(trip.id)]).toEqual([[], []]);
+  });
+
+  test('End trip erases the place even on a full disk', async () => {
+    await start();
+    device.writesLeft = 0;
+    app.endTrip();
+    expect(everythingStored()).not.toMatch(SECRETS);
+  });
+
+  test('Give up keeps nothing', async () => {
+    await start();
+    await walk(...approach(0, 900, 30));
+    app.giveUpTrip();
+    expect(everythingStored()).not.toMatch(/capsule|route|visit|kind/);
+  });
+
+  test('dismissing spares an active trip, and keeps the visit and route of an arrival', async () => {
+    await start();
+    app.dismissEnding('capsule');
+    await walk(fixAt(1, 30), fixAt(2, 30));
+    app.dismissEnding('capsule');
+    expect(app.capsules.list()).toEqual([]);
+    expect(app.readRoute(app.visits.list()[0].trip.id)).toHaveLength(2);
+  });
+});

@@ -5,25 +5,18 @@ import { Circle, ClipPath, Defs, G, Path, Rect } from 'react-native-svg';
 import { ARROW_PATH } from '@/components/trip/arrowPath';
 import { useColors } from '@/lib/theme/useColors';
 
+const SHELL_PATH = 'M-35 0V-50A35 35 0 0 1 35 -50V0Z';
+
 /** The upper half. The lower is the same, mirrored. */
 export function Shell({ lower }: { lower?: boolean }) {
-  const { text: metal, page: light, rustFill } = useColors();
+  const { text: ink, card, hairline, rustFill } = useColors();
   return (
     <G transform={lower ? 'scale(1 -1)' : undefined}>
-      <Rect x={-9} y={-90} width={18} height={12} rx={3} fill={metal} />
-      <Path d="M-34 0V-50A34 34 0 0 1 34 -50V0Z" fill={metal} />
-      <Path d="M-34 -46H34M-34 -41H34" stroke={light} strokeWidth={1.2} opacity={0.55} />
-      <Path
-        d="M-25 -54A25 25 0 0 1 -13 -72"
-        fill="none"
-        stroke={light}
-        strokeWidth={3}
-        strokeLinecap="round"
-        opacity={0.4}
-      />
-      <Rect x={-39} y={-10} width={78} height={9.4} rx={3} fill={metal} />
-      <Path d="M-34 -10.6H34" stroke={light} strokeWidth={1.2} opacity={0.55} />
-      <Rect x={-5} y={-38} width={10} height={38} fill={rustFill} />
+      <Path d={SHELL_PATH} fill={card} />
+      <Path d="M20 0V-50A35 35 0 0 0 7 -84A35 35 0 0 1 35 -50V0Z" fill={hairline} opacity={0.7} />
+      <Rect x={-7} y={-84.5} width={14} height={84.5} fill={rustFill} />
+      <Path d="M-35 -50H-7M7 -50H35M-35 -44H-7M7 -44H35" stroke={ink} strokeWidth={1.2} />
+      <Path d={SHELL_PATH} fill="none" stroke={ink} strokeWidth={3} strokeLinejoin="round" />
     </G>
   );
 }
@@ -54,7 +47,7 @@ export function Seal({ piece }: { piece?: 'left' | 'right' }) {
         <Path d={WAX_PATH} fill={rustDeep} transform="translate(0 1.6)" />
         <Path d={WAX_PATH} fill={rustFill} />
         <Circle r={19} fill="none" stroke={rustDeep} strokeWidth={1.8} />
-        <Path d={ARROW_PATH} fill={onRust} transform="rotate(45) scale(0.17)" />
+        <Path d={ARROW_PATH} fill={onRust} transform="rotate(45) scale(0.16)" />
       </G>
     </>
   );

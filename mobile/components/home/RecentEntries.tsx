@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { EntryRow } from '@/components/journal/EntryRow';
 import { Label } from '@/components/ui/Label';
+import { StatePanel } from '@/components/ui/StatePanel';
 import { drafts } from '@/lib/journal/drafts';
 import { entries } from '@/lib/journal/entries';
 import { useStored } from '@/lib/storage/shelf';
@@ -13,6 +14,15 @@ export function RecentEntries() {
   const tripIds = useStored(() => [
     ...new Set([...drafts.ids(), ...entries.list(RECENT).map(({ tripId }) => tripId)]),
   ]);
+  if (tripIds.length === 0) {
+    return (
+      <StatePanel
+        icon="footsteps-outline"
+        title="Nothing saved yet"
+        body="The last places you found and saved will show up here."
+      />
+    );
+  }
   return (
     <View>
       <Label variant="kicker" role="heading">
@@ -21,9 +31,6 @@ export function RecentEntries() {
       {tripIds.map((tripId) => (
         <EntryRow key={tripId} tripId={tripId} />
       ))}
-      {tripIds.length === 0 && (
-        <Label color="secondaryText">The places you find and save will show up here.</Label>
-      )}
     </View>
   );
 }

@@ -14,14 +14,23 @@ import { Label } from '@/components/ui/Label';
 import { Screen } from '@/components/ui/Screen';
 import { Across, Column } from '@/components/ui/Stacks';
 import { Stage } from '@/components/ui/Stage';
-import { holdCapsule } from '@/lib/capsules/holding';
+import { holdCapsule, openHeld } from '@/lib/capsules/holding';
 import { type SealedView, useIsTravelling } from '@/lib/capsules/sealed';
+import { askCompassAccess } from '@/lib/compass/compass';
 import { showToast } from '@/lib/feedback/toast';
 import { formatOuting } from '@/lib/format/words';
 import { motionMs } from '@/lib/theme/tokens';
+import { startTrip } from '@/lib/trip/runner';
 
 import { SealedNotice } from './SealedNotice';
-import { start } from './start';
+
+function start(capsuleId: string): Promise<void> {
+  // Safari grants the compass only to a request made within the press itself.
+  void askCompassAccess();
+  // The browser's history can lead back to a capsule that has since been held.
+  openHeld(capsuleId);
+  return startTrip(capsuleId);
+}
 
 /** False at first, so that the second half of a double tap on Draw presses nothing here. */
 function useHasSettled(): boolean {

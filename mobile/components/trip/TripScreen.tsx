@@ -13,6 +13,7 @@ import { useGuidance } from '@/lib/trip/guidance';
 import { endTrip, giveUpTrip, resumeTrip } from '@/lib/trip/runner';
 
 import { Elapsed } from './Elapsed';
+import { PocketNotice } from './PocketNotice';
 import { Pointer } from './Pointer';
 
 const askAgain = () => askLocationAccess().then(resumeTrip);
@@ -57,6 +58,7 @@ export function TripScreen({ trip }: { trip: TripView }) {
           body="The arrow still works, but this trip isn’t being saved."
         />
       )}
+      <PocketNotice startedAt={trip.startedAt} />
       {access === 'granted' ? (
         isFocused && <Pointer />
       ) : (

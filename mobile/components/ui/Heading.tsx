@@ -1,3 +1,5 @@
+import { space } from '@/lib/theme/tokens';
+
 import { Label } from './Label';
 import { Column } from './Stacks';
 
@@ -22,7 +24,7 @@ export function Heading({ kicker, title, lead, centered }: HeadingProps) {
         {title}
       </Label>
       {lead && (
-        <Label color="secondaryText" centered={centered}>
+        <Label color="secondaryText" centered={centered} style={{ marginTop: space.xs }}>
           {lead}
         </Label>
       )}

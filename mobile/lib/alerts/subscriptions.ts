@@ -4,45 +4,40 @@ import { api } from '@/lib/api/client';
 import { oneAtATime } from '@/lib/async/oneAtATime';
 import { createShelf } from '@/lib/storage/shelf';
 
-const subscriptionSchema = z.object({
-  placeId: z.string(),
-  pushToken: z.string(),
-  /** The request that the server has yet to confirm. */
-  owed: z.enum(['PUT', 'DELETE']).nullable(),
-});
-type Subscription = z.infer<typeof subscriptionSchema>;
+const subscriptionSchema = z.object({ placeId: z.string(), pushToken: z.string() });
 
-/** What the server knows or must still be told, so that being offline only delays it. */
 const subscriptions = createShelf('subscription', subscriptionSchema);
 
-const idOf = ({ placeId, pushToken }: Omit<Subscription, 'owed'>) => `${pushToken}/${placeId}`;
+/** Requests that the server has yet to confirm, so that being offline only delays them. */
+const owed = createShelf('owed', subscriptionSchema.extend({ method: z.enum(['PUT', 'DELETE']) }));
 
-const put = (subscription: Subscription) =>
-  subscriptions.writeOrRemember(idOf(subscription), subscription);
+const idOf = ({ placeId, pushToken }: z.infer<typeof subscriptionSchema>) =>
+  `${pushToken}/${placeId}`;
 
 export function subscribe(placeId: string, pushToken: string): void {
-  if (!subscriptions.read(idOf({ placeId, pushToken }))) put({ placeId, pushToken, owed: 'PUT' });
+  const subscription = { placeId, pushToken };
+  const id = idOf(subscription);
+  if (subscriptions.read(id)) return;
+  owed.writeOrRemember(id, { ...subscription, method: 'PUT' });
+  subscriptions.writeOrRemember(id, subscription);
 }
 
 /** `meanwhile` may wipe the store: the requests still owed are written after it. */
 export function unsubscribeAll(meanwhile?: () => void): void {
-  const all = subscriptions.list();
+  const all = [...subscriptions.list(), ...owed.list()];
   meanwhile?.();
-  for (const subscription of all) put({ ...subscription, owed: 'DELETE' });
+  for (const subscription of all) {
+    owed.writeOrRemember(idOf(subscription), { ...subscription, method: 'DELETE' });
+    subscriptions.remove(idOf(subscription));
+  }
 }
 
 /** Sends what is owed, until there is no more or the server cannot take it. */
 export const sendSubscriptions = oneAtATime(async () => {
-  for (;;) {
-    const next = subscriptions.list().find(({ owed }) => owed);
-    if (!next?.owed) return;
-
-    const answer = await api.subscription(next.owed, next.placeId, next.pushToken);
+  for (let [next] = owed.list(1); next; [next] = owed.list(1)) {
+    const answer = await api.subscription(next.method, next.placeId, next.pushToken);
     if (!answer.ok && answer.reason !== 'not-found') return;
-
-    const id = idOf(next);
-    if (subscriptions.read(id)?.owed !== next.owed) continue;
-    if (next.owed === 'DELETE') subscriptions.remove(id);
-    else put({ ...next, owed: null });
+    // Alerts may have been turned off while the request was on its way.
+    if (owed.read(idOf(next))?.method === next.method) owed.remove(idOf(next));
   }
 });

@@ -1,9 +1,11 @@
 import { signedDeg } from '@thataway/contract';
 
-const STEADY_MS = 700;
-const QUICKEST_MS = 40;
-const LAG_MEMORY_MS = 150;
-const TURN_DEG = 10;
+/** Long enough to iron out the sway of two steps a second. */
+const STEADY_MS = 800;
+const QUICKEST_MS = 20;
+const LAG_MEMORY_MS = 200;
+/** More lag than sway and noise can build up, so the walker is turning. */
+const TURN_DEG = 8;
 
 export interface Smoothed {
   /** Not wrapped at 360, so that it never spins the long way round. */

@@ -1,4 +1,4 @@
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useEffect, useRef, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 
@@ -18,6 +18,9 @@ export interface Arrow {
   direction: string;
 }
 
+/** How long a compass that worked before may take to wake, before the arrow goes north-up. */
+const COMPASS_WAKES_MS = 1500;
+
 /** Rounded to less than a pixel at the arrow's tip, so that a still arrow is not drawn again. */
 const visible = (deg: number) => Math.round(deg * 10) / 10;
 
@@ -33,6 +36,7 @@ export function useArrow(): Arrow {
   const arrowDeg = useSharedValue(useGuidance.getState().bearingDeg ?? 0);
   const northDeg = useSharedValue(0);
   const [told, setTold] = useState({ hasHeading: false, direction: '' });
+  const hadHeading = useRef(false);
   const onScreen = useSyncExternalStore(onAppStateChange, isOnScreen);
   // The compass cannot start without the location permission, so it starts again when that changes.
   const access = useGuidance((guidance) => guidance.access);
@@ -40,10 +44,13 @@ export function useArrow(): Arrow {
   useEffect(() => {
     if (!onScreen) return;
     let said = '';
+    const awakeByMs = hadHeading.current ? Date.now() + COMPASS_WAKES_MS : 0;
     return runArrow((frame) => {
+      const hasHeading = frame.headingDeg !== null;
+      if (!hasHeading && Date.now() < awakeByMs) return;
+      hadHeading.current = hasHeading;
       arrowDeg.set(visible(frame.arrowDeg));
       northDeg.set(visible(0 - (frame.headingDeg ?? 0)));
-      const hasHeading = frame.headingDeg !== null;
       const direction = directionWords(frame.arrowDeg, hasHeading, said);
       if (direction !== said) setTold({ hasHeading, direction });
       said = direction;

@@ -47,12 +47,19 @@ function publish(capsule: ActiveCapsule, progress = progressOf(capsule)): void {
   });
 }
 
+let cuesPlayed = Promise.resolve();
+
+/** Waits for the cue: iOS may suspend the app as soon as its location updates stop. */
+async function stopIfIdle(): Promise<void> {
+  await cuesPlayed;
+  if (!activeCapsule()) await stopSensors();
+}
+
 async function play(capsule: ActiveCapsule, step: Step): Promise<void> {
   const { state } = save(capsule, step);
   publish(capsule, step.progress);
-  // The cue comes first: iOS may suspend the app as soon as its location updates stop.
-  await cue(capsule.trip.id, step);
-  if (state === 'arrived' && !activeCapsule()) await stopSensors();
+  cuesPlayed = Promise.allSettled([cuesPlayed, cue(capsule.trip.id, step)]).then(() => {});
+  await (state === 'arrived' ? stopIfIdle() : cuesPlayed);
 }
 
 /** Before the first unlock after a reboot the store can read as empty, which proves nothing. */
@@ -61,7 +68,7 @@ const isStoreInDoubt = () => AppState.currentState === 'background' && !recordsD
 /** The one way in for positions, from the screen's watch or from the task with no screen at all. */
 export async function takeFixes(fixes: readonly RawFix[]): Promise<void> {
   const capsule = activeCapsule();
-  if (!capsule) return isStoreInDoubt() ? forgetCaches() : stopSensors();
+  if (!capsule) return isStoreInDoubt() ? forgetCaches() : stopIfIdle();
 
   const shiftMs = clockShiftMs(capsule.trip, fixes, Date.now());
   const shifted = fixes.map((fix) => ({ ...fix, t: fix.t + shiftMs }));

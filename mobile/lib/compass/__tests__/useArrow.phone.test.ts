@@ -83,6 +83,18 @@ test('on a bike mount that bends the compass by 30°, the arrow follows the cour
   expect(arrow()).toBe(0);
 });
 
+test('on unlocking, the arrow waits for the compass before it falls back to north-up', async () => {
+  const { result, arrow } = await showArrow(0);
+  face(90);
+  await wait(50);
+  act(() => phone.setAppState('background'));
+  act(() => phone.setAppState('active'));
+  await wait(1000);
+  expect([result.current.hasHeading, arrow()]).toEqual([true, 270]);
+  await wait(1000);
+  expect([result.current.hasHeading, arrow()]).toEqual([false, 0]);
+});
+
 test('the compass runs only while the arrow is on a lit screen', async () => {
   const { unmount } = await showArrow(0);
   face(10);

@@ -57,6 +57,17 @@ test('a late arrival with no screen is dated by its fix, counted, and stops the 
   expect(phone.running()).toEqual([]);
 });
 
+test('a second delivery does not stop the task before the arrival has been felt', async () => {
+  const feltAtStop = [];
+  const { registrations } = phone;
+  registrations.delete = (name) => {
+    feltAtStop.push(...notified());
+    return Map.prototype.delete.call(registrations, name);
+  };
+  await Promise.all([phone.deliver(fixAt(1, 30), fixAt(2, 30)), phone.deliver(fixAt(3, 30))]);
+  expect(feltAtStop).toEqual(["You've arrived"]);
+});
+
 test('a late batch that ends on a wild fix is not believed for being late', async () => {
   await phone.deliver(...approach(0, 900, 20), fixAt(20, 140));
   await wait(3000);

@@ -1,8 +1,8 @@
 // Draws every icon in mobile/assets from the theme's colours. Needs Chromium on PATH.
 import { chromium } from '@playwright/test';
-import { execFileSync } from 'node:child_process';
 import { join } from 'node:path';
 
+import { launchOptions } from '../e2e/support/chromium';
 import { palettes } from '../mobile/lib/theme/tokens';
 import { MOBILE } from './paths';
 
@@ -34,8 +34,7 @@ const ICONS = [
 ];
 
 async function drawIcons(): Promise<void> {
-  const executablePath = execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
-  const browser = await chromium.launch({ executablePath });
+  const browser = await chromium.launch(launchOptions);
   for (const { file, px, drawing } of ICONS) {
     const page = await browser.newPage({ viewport: { width: px, height: px } });
     await page.setContent(

@@ -1,8 +1,9 @@
-// Draws every icon in mobile/assets from the theme's colours. Needs Chromium on PATH.
+// Draws every icon in mobile/assets from the app's own arrow and colours. Needs Chromium on PATH.
 import { chromium } from '@playwright/test';
 import { join } from 'node:path';
 
 import { launchOptions } from '../e2e/support/chromium';
+import { ARROW_PATH } from '../mobile/components/trip/arrowPath';
 import { palettes } from '../mobile/lib/theme/tokens';
 import { MOBILE } from './paths';
 
@@ -10,8 +11,7 @@ const { rustFill, onRust } = palettes.light;
 
 // Every drawing is 100 units square, about its centre.
 const arrow = (scale: number) => `
-  <path d="M0 -29L21 20L0 9L-21 20Z" transform="scale(${scale}) rotate(40)"
-    fill="${onRust}" stroke="${onRust}" stroke-width="5" stroke-linejoin="round"/>`;
+  <path d="${ARROW_PATH}" transform="scale(${scale * 0.4}) rotate(40)" fill="${onRust}"/>`;
 const ring = (scale: number) => `
   <circle r="39" transform="scale(${scale})"
     fill="none" stroke="${onRust}" stroke-opacity="0.35" stroke-width="2"/>`;
@@ -30,7 +30,7 @@ const ICONS = [
   { file: 'splash.png', px: 512, drawing: disc + mark(1) },
   // Android tints a status bar icon, so it is white on nothing.
   { file: 'notification-icon.png', px: 96, drawing: arrow(1.5) },
-  { file: 'favicon.png', px: 96, drawing: disc + arrow(1.2) },
+  { file: 'favicon.png', px: 96, drawing: disc + arrow(1.1) },
 ];
 
 async function drawIcons(): Promise<void> {

@@ -12,5 +12,5 @@ export class Refusal extends Error {
   }
 }
 
-export const messageOf = (error: unknown): string =>
-  error instanceof Error ? error.message : String(error);
+/** No `instanceof`: an error from native code can belong to another realm. */
+export const messageOf = (error: unknown): string => (error as Error).message ?? String(error);

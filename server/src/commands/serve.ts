@@ -42,7 +42,12 @@ const importCommand = (): string =>
 
 /** Finishes the requests in flight, cuts off any that dawdle, then closes the databases. */
 function stopOnSignal(app: FastifyInstance): void {
+  let isStopping = false;
   const stop = () => {
+    // Ctrl-C arrives twice under npm: from the terminal, and passed on.
+    if (isStopping) return;
+    isStopping = true;
+    console.log('Stopping.');
     setTimeout(() => app.server.closeAllConnections(), STOP_GRACE_MS).unref();
     void app.close();
   };

@@ -39,9 +39,8 @@ function verdictOf(
   if (!spells) return {};
   const spell = spells.find(({ to }) => to > wallNow);
   if (!spell || spell.from > wallNow) return { status: 'closed' };
-  if (!spell.isCertain) return {};
-  if (spell.to - wallNow >= LOOK_AHEAD_MS) return { status: 'open' };
-  return { status: 'open', closesAt: toIsoTime(spell.to) };
+  if (spell.to - wallNow < LOOK_AHEAD_MS) return { status: 'open', closesAt: toIsoTime(spell.to) };
+  return spell.isCertain ? { status: 'open' } : {};
 }
 
 /** Says of each place whether it is open now, and until when, in its own time zone. */

@@ -11,7 +11,7 @@ const GOOD_FOR_MS = 14 * DAY_MS;
 interface OpenSpell {
   from: number;
   to: number;
-  /** False for the likes of "by appointment" and `18:00+`. */
+  /** False for the likes of "by appointment". */
   isCertain: boolean;
 }
 

@@ -18,6 +18,8 @@ import { serveWebApp } from './webApp';
 
 export const BODY_LIMIT_BYTES = 8 * 1024;
 const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
+/** A tenth larger than the default level makes a search answer, in under half the time. */
+const GZIP = { level: 2, chunkSize: 64 * 1024 };
 
 export interface AppOptions {
   rateLimitPerMin: number;
@@ -39,7 +41,7 @@ export function buildApp(stores: Stores, options: AppOptions): FastifyInstance {
 
   // Any origin may call: there are no cookies or accounts for another site to ride on.
   app.register(cors, { methods: ['GET', 'POST', 'PUT', 'DELETE'], maxAge: DAY_MS / SECOND_MS });
-  app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  app.register(compress, { encodings: ['gzip'], zlibOptions: GZIP, globalDecompression: false });
   app.register((api: Api) => serveApi(api, stores, options.rateLimitPerMin));
   serveWebApp(app, options.webDir);
   maintain(app, stores);

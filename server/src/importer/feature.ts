@@ -1,10 +1,11 @@
 /** Every tag that the importer reads. osmium passes on only these, so the types allow no others. */
 // prettier-ignore
 export const TAG_KEYS = [
-  'abandoned', 'access', 'amenity', 'area', 'artwork_type', 'building', 'cuisine', 'disused',
-  'entrance', 'foot', 'garden:type', 'highway', 'historic', 'indoor', 'landuse', 'leisure',
-  'man_made', 'memorial', 'memorial:type', 'motorroad', 'name', 'natural', 'opening_hours',
-  'place', 'religion', 'sac_scale', 'shop', 'tourism', 'tunnel', 'water', 'waterway', 'wikidata',
+  'abandoned', 'access', 'aeroway', 'amenity', 'area', 'artwork_type', 'building', 'cuisine',
+  'disused', 'entrance', 'fee', 'foot', 'fountain', 'garden:type', 'highway', 'historic', 'indoor',
+  'intermittent', 'landuse', 'leisure', 'level', 'location', 'man_made', 'memorial',
+  'memorial:type', 'motorroad', 'name', 'natural', 'opening_hours', 'place', 'religion',
+  'sac_scale', 'shop', 'tourism', 'tunnel', 'water', 'waterway', 'wikidata',
 ] as const;
 
 export type TagKey = (typeof TAG_KEYS)[number];

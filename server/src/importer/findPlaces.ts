@@ -42,7 +42,7 @@ async function surveyMap(batches: FeatureBatches, run: ImportRun): Promise<Surve
 }
 
 async function pinProspects(survey: Survey, { dropped }: ImportSummary, run: ImportRun) {
-  const offLimits = mapOffLimits(survey.grounds);
+  const offLimits = mapOffLimits([...survey.grounds.values()]);
   const prospects = [...survey.prospects.values()].filter((prospect) => {
     const grounds = offLimits.enclosing(prospect);
     if (grounds) dropped[grounds.reason]++;

@@ -1,17 +1,15 @@
-import type { Region } from '@thataway/contract';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
 import { OperatorError } from '../errors';
-import type { PlaceStore } from '../places/placeStore';
+import type { PlaceStore, RegionLabel } from '../places/placeStore';
 import type { FeatureBatches } from './feature';
 import { findPlaces, type ImportRun } from './findPlaces';
-import { busiestSpot, byNeighbourhood } from './neighbourhoods';
 import { formatCount, formatCounts, type ImportSummary } from './summary';
 
-export interface MapSource extends Omit<Region, 'start'> {
+export interface MapSource extends RegionLabel {
   read(run: ImportRun): FeatureBatches;
 }
 
@@ -35,12 +33,7 @@ export async function importRegion(
     showProgress(`Saving ${formatCount(places.length)} places`);
     // A Ctrl-C from the last step gets its turn before anything changes.
     await nextTurn();
-    // Neighbours are stored together, so that a search reads few pages.
-    const neighbourhoods = byNeighbourhood(places);
-    store.replaceRegion(
-      { name, practice, start: busiestSpot(neighbourhoods) },
-      neighbourhoods.flat(),
-    );
+    store.replaceRegion({ name, practice }, places);
     return summary;
   } finally {
     process.off('exit', removeScratch);

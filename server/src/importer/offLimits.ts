@@ -1,6 +1,7 @@
 import type { Point } from '@thataway/contract';
 
-import { boxAt, centreOf, indexShapes, nearestPoint, spanM } from './shape';
+import { boxAt } from '../places/box';
+import { centreOf, indexShapes, nearestPoint, spanM } from './shape';
 import type { Grounds, Prospect } from './survey';
 
 /** Around a school that is mapped with no outline. */

@@ -1,8 +1,8 @@
 import { distanceM, type Point } from '@thataway/contract';
 
-import type { Box } from '../places/box';
+import { type Box, boxAt } from '../places/box';
 import type { OffLimits } from './offLimits';
-import { boxAt, centreOf, indexShapes, nearestPoint, type Shape } from './shape';
+import { centreOf, indexShapes, nearestPoint, outlineOf, type Shape } from './shape';
 import type { DropReason } from './summary';
 import type { Prospect } from './survey';
 
@@ -20,6 +20,7 @@ const ON_OUTLINE_M = 0.5;
 
 export interface Site {
   prospect: Prospect;
+  /** Where on the place its pin may go. */
   shape: Shape;
   centre: Point;
   entrances: Point[] | undefined;
@@ -60,7 +61,7 @@ export class PinFinder {
   ) {
     this.sites = prospects.map((prospect) => ({
       prospect,
-      shape: prospect.shape,
+      shape: prospect.isReachedFromOutside ? outlineOf(prospect.shape) : prospect.shape,
       centre: centreOf(prospect.shape.box),
       entrances: undefined,
       pin: undefined,
@@ -73,8 +74,8 @@ export class PinFinder {
   /** Entrances must all be added before the first way. */
   addEntrance(entrance: Point): void {
     for (const site of this.near(boxAt(entrance))) {
-      const outline: Shape = { ...site.shape, form: 'line' };
-      if (site.shape.form === 'area' && nearestPoint(outline, entrance).gapM < ON_OUTLINE_M) {
+      const { shape } = site.prospect;
+      if (shape.form === 'area' && nearestPoint(outlineOf(shape), entrance).gapM < ON_OUTLINE_M) {
         (site.entrances ??= []).push(entrance);
       }
     }

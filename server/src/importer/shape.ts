@@ -48,12 +48,13 @@ export function toShape(geometry: Geometry): Shape {
 export const isClosedLine = ({ form, lines }: Shape): boolean =>
   form === 'line' && lines.every((line) => line[0] === line.at(-2) && line[1] === line.at(-1));
 
+export const outlineOf = (shape: Shape): Shape =>
+  shape.form === 'area' ? { ...shape, form: 'line' } : shape;
+
 export const centreOf = ([west, south, east, north]: Box): Point => ({
   lat: (south + north) / 2,
   lon: (west + east) / 2,
 });
-
-export const boxAt = ({ lat, lon }: Point): Box => [lon, lat, lon, lat];
 
 /** The diagonal of a box. */
 export const spanM = ([west, south, east, north]: Box): number =>

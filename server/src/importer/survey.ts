@@ -1,7 +1,14 @@
 import type { KindCode, Point } from '@thataway/contract';
 
 import type { Feature } from './feature';
-import { isClosedGround, isEntrance, isPrivate, isSchool, isWalkable } from './rules/access';
+import {
+  isClosedGround,
+  isEntrance,
+  isPrivate,
+  isReachedFromOutside,
+  isSchool,
+  isWalkable,
+} from './rules/access';
 import { dudReason } from './rules/duds';
 import { kindOf } from './rules/kindTable';
 import { formOf, isClosedLine, linesOf, type Shape, toShape } from './shape';
@@ -16,6 +23,7 @@ export interface Prospect {
   hasOwnName: boolean;
   openingHours: string | undefined;
   shape: Shape;
+  isReachedFromOutside: boolean;
 }
 
 /** Land that no capsule may lead into. */
@@ -30,7 +38,7 @@ export class Survey {
   // By id, because osmium gives a closed way twice: as a line and as an area.
   readonly prospects = new Map<string, Prospect>();
   readonly rejected = new Map<string, DropReason>();
-  readonly grounds: Grounds[] = [];
+  readonly grounds = new Map<string, Grounds>();
   /** Squares and wide piers, where a walker can stand far from any line. */
   readonly walkableAreas: Shape[] = [];
   /** Lon, lat, lon, lat… */
@@ -68,7 +76,8 @@ export class Survey {
     if (!match || this.prospects.get(placeId)?.shape.form === 'area') return;
     const ownName = tags.name?.trim();
     const name = ownName || match.plainName;
-    const reason = dudReason(tags, match.kind);
+    const shape = toShape(geometry);
+    const reason = dudReason(tags, match.kind, shape);
     if (reason || !name) {
       this.rejected.set(placeId, reason ?? 'unnamed');
       return;
@@ -79,19 +88,19 @@ export class Survey {
       name,
       hasOwnName: name === ownName,
       openingHours: tags.opening_hours,
-      shape: toShape(geometry),
+      shape,
+      isReachedFromOutside: isReachedFromOutside(tags),
     });
   }
 
   private addGrounds({ placeId, tags, geometry }: Feature): void {
-    const isPrivateLand = isPrivate(tags) && (tags.leisure ?? tags.landuse) !== undefined;
     const reason = isSchool(tags) ? 'at a school' : 'private';
-    if (reason === 'private' && !isPrivateLand && !isClosedGround(tags)) return;
+    if (reason === 'private' && !isClosedGround(tags)) return;
     const shape = toShape(geometry);
     // An outline that crosses itself comes only as a line, and still encloses its grounds.
     if (isClosedLine(shape)) shape.form = 'area';
     if (reason === 'at a school' || shape.form === 'area') {
-      this.grounds.push({ placeId, reason, shape });
+      this.grounds.set(placeId, { placeId, reason, shape });
     }
   }
 }

@@ -11,15 +11,28 @@ const SAME_NAME_M = 75;
 /** A plain-named place this near another of its kind is part of it: one more jet of a fountain. */
 const SAME_KIND_M = 30;
 
-const plainSpelling = (name: string): string =>
+const wordsOf = (name: string): string[] =>
   name
     .normalize('NFKD')
     .toLowerCase()
-    .replace(/[\s\p{P}\u0300-\u036f]/gu, '');
+    .replace(/[\u0300-\u036f'’]/g, '')
+    .split(/[\s\p{P}]+/u)
+    .filter(Boolean);
+
+/** The same words in any order or, within a kind, "Old Market" and "Old Market Hall". */
+function shareName(a: Pinned, b: Pinned): boolean {
+  const [aWords, bWords] = [wordsOf(a.name), wordsOf(b.name)];
+  const shared = aWords.filter((word) => bWords.includes(word)).length;
+  const [fewest, most] = [
+    Math.min(aWords.length, bWords.length),
+    Math.max(aWords.length, bWords.length),
+  ];
+  return shared === most || (a.kind === b.kind && shared === fewest && shared > 1);
+}
 
 function areTwins(a: Pinned, b: Pinned): boolean {
   const bothNamed = a.hasOwnName && b.hasOwnName;
-  if (bothNamed ? plainSpelling(a.name) !== plainSpelling(b.name) : a.kind !== b.kind) return false;
+  if (bothNamed ? !shareName(a, b) : a.kind !== b.kind) return false;
   const gapM = Math.min(nearestPoint(a.shape, b.pin).gapM, nearestPoint(b.shape, a.pin).gapM);
   return gapM <= (bothNamed ? SAME_NAME_M : SAME_KIND_M);
 }

@@ -1,7 +1,9 @@
-import { METRES_PER_DEGREE, metresPerDegreeEast } from '@thataway/contract';
+import { METRES_PER_DEGREE, metresPerDegreeEast, type Point } from '@thataway/contract';
 
 /** In degrees. */
 export type Box = [west: number, south: number, east: number, north: number];
+
+export const boxAt = ({ lat, lon }: Point): Box => [lon, lat, lon, lat];
 
 /** A box that holds everything within `metres` of the given one. It may reach past ±180°. */
 export function widen([west, south, east, north]: Box, metres: number): Box {

@@ -1,7 +1,17 @@
-import { type Candidate, distanceM, type Point, type Region } from '@thataway/contract';
+import {
+  type Candidate,
+  distanceM,
+  type KindCode,
+  type Point,
+  type Region,
+} from '@thataway/contract';
 import type { Database } from 'better-sqlite3';
+import { LruMap } from 'toad-cache';
 
-import { type Box, splitAtAntimeridian, widen } from './box';
+import { type Box, boxAt, splitAtAntimeridian, widen } from './box';
+import { busiestSpot, byNeighbourhood } from './neighbourhoods';
+
+export type RegionLabel = Omit<Region, 'start'>;
 
 export interface Place extends Pick<Candidate, 'placeId' | 'name' | 'kind' | 'lat' | 'lon'> {
   /** In OpenStreetMap's `opening_hours` syntax. Null, like the zone, when unknown. */
@@ -9,16 +19,38 @@ export interface Place extends Pick<Candidate, 'placeId' | 'name' | 'kind' | 'la
   timeZone: string | null;
 }
 
-const COLUMNS = `place_id AS placeId, name, kind, lat, lon,
-  opening_hours AS openingHours, time_zone AS timeZone`;
+/** Turning rows into objects costs ten times as much as finding them. This is about 60 MB. */
+const PLACES_CACHED = 150_000;
+
+const COLUMNS = 'id, place_id, name, kind, lat, lon, opening_hours, time_zone';
+type Row = [number, string, string, KindCode, number, number, string | null, string | null];
+
+const toPlace = ([, placeId, name, kind, lat, lon, openingHours, timeZone]: Row): Place => ({
+  placeId,
+  name,
+  kind,
+  lat,
+  lon,
+  openingHours,
+  timeZone,
+});
 
 export type PlaceStore = ReturnType<typeof createPlaceStore>;
 
 export function createPlaceStore(db: Database) {
-  const inBox = db.prepare<Box, Place>(`
-    SELECT ${COLUMNS} FROM place_index CROSS JOIN places USING (id)
-    WHERE east >= ? AND north >= ? AND west <= ? AND south <= ?`);
-  const byPlaceId = db.prepare<[string], Place>(`SELECT ${COLUMNS} FROM places WHERE place_id = ?`);
+  const idsInBox = db
+    .prepare<Box, number>(
+      'SELECT id FROM place_index WHERE east >= ? AND north >= ? AND west <= ? AND south <= ?',
+    )
+    .pluck();
+  const byIds = db
+    .prepare<[string], Row>(
+      `SELECT ${COLUMNS} FROM places WHERE id IN (SELECT value FROM json_each(?))`,
+    )
+    .raw();
+  const byPlaceId = db
+    .prepare<[string], Row>(`SELECT ${COLUMNS} FROM places WHERE place_id = ?`)
+    .raw();
   const allRegions = db.prepare<[], Point & { name: string; practice: number }>(
     'SELECT name, practice, start_lat AS lat, start_lon AS lon FROM regions ORDER BY practice, id',
   );
@@ -35,10 +67,34 @@ export function createPlaceStore(db: Database) {
     INSERT INTO places (region_id, place_id, name, kind, lat, lon, opening_hours, time_zone)
     VALUES (?, :placeId, :name, :kind, :lat, :lon, :openingHours, :timeZone)`);
 
-  const replaceRegion = db.transaction(({ name, practice, start }: Region, places: Place[]) => {
+  const cache = new LruMap<Place>(PLACES_CACHED);
+
+  // A transaction, so that an import cannot commit between the two reads.
+  const placesIn = db.transaction((boxes: Box[]): Place[] => {
+    const places: Place[] = [];
+    const uncachedIds: number[] = [];
+    for (const box of boxes) {
+      for (const id of idsInBox.all(...box)) {
+        const place = cache.get(id);
+        if (place) places.push(place);
+        else uncachedIds.push(id);
+      }
+    }
+    for (const row of byIds.all(JSON.stringify(uncachedIds))) {
+      const place = toPlace(row);
+      cache.set(row[0], place);
+      places.push(place);
+    }
+    return places;
+  });
+
+  const replaceRegion = db.transaction(({ name, practice }: RegionLabel, places: Place[]) => {
+    // Neighbours are stored together, so that a search reads few pages.
+    const neighbourhoods = byNeighbourhood(places);
+    const start = busiestSpot(neighbourhoods);
     const regionId = saveRegion.get(name, Number(practice), start.lat, start.lon);
     dropRegionPlaces.run(regionId);
-    for (const place of places) {
+    for (const place of neighbourhoods.flat()) {
       // Where regions overlap, the latest import of a place wins.
       dropPlace.run(place.placeId);
       addPlace.run(regionId, place);
@@ -47,11 +103,11 @@ export function createPlaceStore(db: Database) {
 
   return {
     within: (centre: Point, radiusM: number): Place[] =>
-      splitAtAntimeridian(widen([centre.lon, centre.lat, centre.lon, centre.lat], radiusM))
-        .flatMap((box) => inBox.all(...box))
-        .filter((place) => distanceM(centre, place) <= radiusM),
+      placesIn(splitAtAntimeridian(widen(boxAt(centre), radiusM))).filter(
+        (place) => distanceM(centre, place) <= radiusM,
+      ),
 
-    find: (placeId: string): Place | undefined => byPlaceId.get(placeId),
+    find: (placeId: string): Place | undefined => byPlaceId.all(placeId).map(toPlace)[0],
 
     regions: (): Region[] =>
       allRegions
@@ -59,7 +115,7 @@ export function createPlaceStore(db: Database) {
         .map(({ name, practice, ...start }) => ({ name, practice: practice === 1, start })),
 
     /** All or nothing. A running server sees the old places until it sees all the new ones. */
-    replaceRegion(region: Region, places: Place[]): void {
+    replaceRegion(region: RegionLabel, places: Place[]): void {
       replaceRegion.immediate(region, places);
       db.pragma('wal_checkpoint(TRUNCATE)');
     },

@@ -16,6 +16,8 @@ export function openDatabase(dataDir: string, schema: Schema): Database {
     db.pragma('journal_mode = WAL');
     // An answered request must survive a power cut too, not only a killed process.
     db.pragma('synchronous = FULL');
+    // Each insert that fires a trigger keeps an undo log, and on disk that halves import speed.
+    db.pragma('temp_store = MEMORY');
     migrate(db, schema.migrations);
     return db;
   } catch (error) {

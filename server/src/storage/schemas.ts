@@ -66,8 +66,9 @@ export const PLACES_SCHEMA: Schema = {
        start_lon REAL NOT NULL
      ) STRICT;
 
+     -- Rows never change and ids are never reused, so a row can be cached by its id for good.
      CREATE TABLE places (
-       id INTEGER PRIMARY KEY,
+       id INTEGER PRIMARY KEY AUTOINCREMENT,
        place_id TEXT NOT NULL UNIQUE,
        region_id INTEGER NOT NULL,
        name TEXT NOT NULL,

@@ -10,8 +10,10 @@ export const SCHOOLS: TagPattern[] = [
 export const CLOSED_GROUNDS: TagPattern[] = [
   { landuse: 'military' },
   { amenity: 'prison' },
+  { aeroway: 'aerodrome' },
   { tourism: 'zoo,theme_park' },
   { leisure: 'water_park' },
+  { leisure: 'park,garden', fee: 'yes' },
 ];
 
 export const WAYS: TagPattern[] = [
@@ -23,24 +25,28 @@ export const WAYS: TagPattern[] = [
   { man_made: 'pier' },
 ];
 
+export const PRIVATE: TagPattern = { access: 'private,no,members,permit,residents,military' };
+
 export const ENTRANCES: TagPattern[] = [{ entrance: 'main,yes' }];
 
 export const isSchool = matcher(...SCHOOLS);
-export const isClosedGround = matcher(...CLOSED_GROUNDS);
 export const isEntrance = matcher(...ENTRANCES);
 
+const isLand = matcher(
+  { landuse: '*' },
+  { leisure: 'park,garden,golf_course,sports_centre,marina,resort,nature_reserve' },
+);
+const isGated = matcher(...CLOSED_GROUNDS);
 const isWay = matcher(...WAYS);
 const welcomesWalkers = matcher({ foot: 'yes,designated,permissive' });
-const barsThePublic = matcher(
-  { access: 'private,no,members,permit,residents,employees,military' },
-  { 'garden:type': 'residential,private' },
-);
+const barsThePublic = matcher(PRIVATE, { 'garden:type': 'residential,private' });
 const isUnfitToWalk = matcher(
   { foot: 'no,private' },
   { motorroad: 'yes' },
   { highway: 'motorway,motorway_link,construction,proposed,raceway' },
-  // A phone has no position in a tunnel, so arrival could never fire there.
+  // A phone has no position in a tunnel or deep indoors, so arrival could never fire there.
   { tunnel: 'yes' },
+  { indoor: 'yes' },
   {
     sac_scale:
       'demanding_mountain_hiking,alpine_hiking,demanding_alpine_hiking,difficult_alpine_hiking',
@@ -51,3 +57,9 @@ export const isPrivate = (tags: Tags): boolean => barsThePublic(tags) && !welcom
 
 export const isWalkable = (tags: Tags): boolean =>
   isWay(tags) && !isPrivate(tags) && !isUnfitToWalk(tags);
+
+export const isClosedGround = (tags: Tags): boolean =>
+  isGated(tags) || (isLand(tags) && isPrivate(tags));
+
+/** The walker must be able to arrive without going indoors or buying a ticket. */
+export const isReachedFromOutside = matcher({ building: '*' }, { fee: 'yes' });

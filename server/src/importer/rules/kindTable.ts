@@ -52,8 +52,10 @@ export const KIND_TABLE: Row[] = [
   ['landmark',        { tourism: 'artwork' },                               'An artwork'],
   ['landmark',        { historic: 'monument,memorial,castle,fort,ruins,city_gate,tower' }],
   ['landmark',        { man_made: 'lighthouse,windmill,obelisk' }],
-  // A mosque, temple or shrine is not a church, and "attraction" alone is claimed by anything.
-  ['landmark',        { amenity: 'place_of_worship' }],
+  // A mosque, temple or shrine is not a church. With no building it is a prayer room.
+  ['landmark',        { amenity: 'place_of_worship', building: '*' }],
+  ['landmark',        { amenity: 'place_of_worship', wikidata: '*' }],
+  // Anything can call itself an attraction; a Wikidata entry shows that others agree.
   ['landmark',        { tourism: 'attraction', wikidata: '*' }],
 ];
 

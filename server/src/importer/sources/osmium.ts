@@ -6,7 +6,7 @@ import { text } from 'node:stream/consumers';
 import { OperatorError } from '../../errors';
 import { type Feature, type Geometry, osmPlaceId, TAG_KEYS, type Tags } from '../feature';
 import type { ImportRun } from '../findPlaces';
-import { CLOSED_GROUNDS, ENTRANCES, SCHOOLS, WAYS } from '../rules/access';
+import { CLOSED_GROUNDS, ENTRANCES, PRIVATE, SCHOOLS, WAYS } from '../rules/access';
 import { KIND_TABLE } from '../rules/kindTable';
 import { osmiumFilter } from '../rules/tagPattern';
 import { lineBatches } from './lines';
@@ -16,7 +16,8 @@ const NOT_INSTALLED =
   '`sudo apt install osmium-tool` or `brew install osmium-tool`.';
 
 const PATTERNS = [KIND_TABLE.map(([, tags]) => tags), SCHOOLS, CLOSED_GROUNDS, WAYS, ENTRANCES];
-const FILTERS = [...new Set(PATTERNS.flat().map(osmiumFilter))];
+// `a/` is areas only: private land matters, private driveways do not.
+const FILTERS = [...new Set(PATTERNS.flat().map(osmiumFilter)), `a/${osmiumFilter(PRIVATE)}`];
 
 interface ExportedFeature {
   geometry: Geometry;

@@ -1,0 +1,19 @@
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+/** Hands out empty folders and files for a test file. Call `removeAll` when it ends. */
+export function testFolders() {
+  const root = mkdtempSync(join(tmpdir(), 'thataway-test-'));
+  const folder = () => mkdtempSync(join(root, 'folder-'));
+  return {
+    folder,
+    /** Text is written as it is, anything else as JSON. */
+    file(name: string, content: unknown): string {
+      const path = join(folder(), name);
+      writeFileSync(path, typeof content === 'string' ? content : JSON.stringify(content));
+      return path;
+    },
+    removeAll: () => rmSync(root, { recursive: true, force: true }),
+  };
+}

@@ -3,20 +3,33 @@ import { useId } from 'react';
 import { Circle, ClipPath, Defs, G, Path, Rect } from 'react-native-svg';
 
 import { ARROW_PATH } from '@/components/trip/arrowPath';
+import { palettes } from '@/lib/theme/tokens';
 import { useColors } from '@/lib/theme/useColors';
 
-const SHELL_PATH = 'M-35 0V-50A35 35 0 0 1 35 -50V0Z';
+// Paper and iron in either theme: a thing, not a piece of the interface.
+const { card: PAPER, hairline: SHADE, text: IRON, rustDeep: RIBBON } = palettes.light;
+
+const SHELL_PATH = 'M-33 0V-56A33 31 0 0 1 33 -56V0Z';
 
 /** The upper half. The lower is the same, mirrored. */
 export function Shell({ lower }: { lower?: boolean }) {
-  const { text: ink, card, hairline, rustFill } = useColors();
+  const { text } = useColors();
   return (
     <G transform={lower ? 'scale(1 -1)' : undefined}>
-      <Path d={SHELL_PATH} fill={card} />
-      <Path d="M20 0V-50A35 35 0 0 0 7 -84A35 35 0 0 1 35 -50V0Z" fill={hairline} opacity={0.7} />
-      <Rect x={-7} y={-84.5} width={14} height={84.5} fill={rustFill} />
-      <Path d="M-35 -50H-7M7 -50H35M-35 -44H-7M7 -44H35" stroke={ink} strokeWidth={1.2} />
-      <Path d={SHELL_PATH} fill="none" stroke={ink} strokeWidth={3} strokeLinejoin="round" />
+      <Path d={SHELL_PATH} fill={PAPER} />
+      <Rect x={17} y={-56} width={16} height={56} fill={SHADE} />
+      <Path d="M-33 -50V-56A33 31 0 0 1 33 -56V-50Q0 -58 -33 -50Z" fill={IRON} />
+      <Path d="M-33 -44Q0 -52 33 -44" fill="none" stroke={IRON} strokeWidth={1.4} />
+      <Path
+        d="M-23 -64A24 22 0 0 1 -9 -78"
+        fill="none"
+        stroke={PAPER}
+        strokeWidth={3}
+        strokeLinecap="round"
+        opacity={0.45}
+      />
+      <Path d={SHELL_PATH} fill="none" stroke={text} strokeWidth={2.4} strokeLinejoin="round" />
+      <Rect x={-36} y={-8} width={72} height={9.4} rx={1.5} fill={RIBBON} />
     </G>
   );
 }

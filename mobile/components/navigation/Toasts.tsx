@@ -1,5 +1,5 @@
 import { SECOND_MS } from '@thataway/contract';
-import { router } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,18 +14,19 @@ const readingTimeMs = (text: string) => 2 * SECOND_MS + 60 * text.length;
 
 function ToastCard({ toast }: { toast: Toast }) {
   const colors = useColors();
-  const { text, link } = toast;
+  const { text } = toast;
+  // On the screen that it leads to, a toast has nothing to wait for.
+  const link = usePathname() === toast.link?.url ? undefined : toast.link;
 
+  useEffect(() => void AccessibilityInfo.announceForAccessibility(text), [text]);
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(toast.text);
-    if (toast.link) return;
+    if (link) return;
     const timer = setTimeout(() => dismissToast(toast), readingTimeMs(toast.text));
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [toast, link]);
 
-  const dismiss = () => dismissToast(toast);
   function follow(url: string) {
-    dismiss();
+    dismissToast(toast);
     router.navigate(url);
   }
 
@@ -42,15 +43,24 @@ function ToastCard({ toast }: { toast: Toast }) {
         {text}
       </Label>
       {link && <Button label={link.label} look="link" onPress={() => follow(link.url)} />}
-      {link && <Button label="Dismiss" icon="close" iconOnly look="quiet" onPress={dismiss} />}
+      {link && (
+        <Button
+          label="Dismiss"
+          icon="close"
+          iconOnly
+          look="quiet"
+          onPress={() => dismissToast(toast)}
+        />
+      )}
     </View>
   );
 }
 
+/** Below a screen's top bar, so that Back stays within reach. */
 export function Toasts() {
   const { top } = useSafeAreaInsets();
   return (
-    <View style={[styles.layer, { top: top + space.sm }]}>
+    <View style={[styles.layer, { top: top + size.button + space.md }]}>
       {useShownToasts().map((toast) => (
         <ToastCard key={toast.text} toast={toast} />
       ))}

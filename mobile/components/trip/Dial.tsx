@@ -78,7 +78,7 @@ export function Dial({ side, arrowDeg, northDeg, close, dimmed, northMarker }: D
         )}
       </Layer>
       <Layer side={side} style={arrow} testID="arrow">
-        <Path d={ARROW_PATH} fill={close ? colors.rustFill : colors.text} />
+        <Path d={ARROW_PATH} fill={close ? colors.rustText : colors.text} />
       </Layer>
     </View>
   );

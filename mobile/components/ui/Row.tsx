@@ -71,5 +71,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 130, gap: 2 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 112, gap: 2 },
 });

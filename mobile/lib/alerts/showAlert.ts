@@ -9,7 +9,7 @@ export function showAlert({ placeName, trip }: Visit): void {
   const url = `/notes/${trip.id}`;
   const body = `Someone left a note at ${placeName}.`;
   if (Platform.OS === 'web' || AppState.currentState === 'active') {
-    showToast(body, { link: { label: 'Read', url } });
+    showToast(body, { label: 'Read', url });
   } else {
     void notifyNewNote({ title: 'New note', body, url });
   }

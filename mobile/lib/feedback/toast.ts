@@ -14,7 +14,7 @@ export const useToasts = create<Toast[]>(() => []);
 const MOST_SHOWN = 2;
 
 /** A passing toast replaces the last passing one, and never pushes a waiting one out. */
-export function showToast(text: string, { link }: Omit<Toast, 'text'> = {}): void {
+export function showToast(text: string, link?: Toast['link']): void {
   const waiting = useToasts.getState().filter((toast) => toast.link && toast.text !== text);
   useToasts.setState([...waiting, { text, link }], true);
 }

@@ -103,6 +103,8 @@ export function createShelf<Record>(name: string, schema: z.ZodType<Record>) {
         return true;
       } catch (error) {
         if (!(error instanceof DiskFullError)) throw error;
+        // The disk will never list it, so the ids must be in memory too.
+        ids();
         remember(id, record);
         return false;
       }

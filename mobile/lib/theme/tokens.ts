@@ -40,7 +40,7 @@ const dark: Colors = {
   rustTint: '#382219',
   onRust: '#FFFFFF',
   amberText: '#E9C068',
-  amberTint: '#2F270F',
+  amberTint: '#33240D',
   redText: '#F0A39C',
   redTint: '#371917',
   veil: 'rgba(0, 0, 0, 0.7)',

@@ -35,13 +35,7 @@ test('the compass turns the arrow and takes the north marker away', async ({ pho
   await phone.draw();
   await phone.start();
   await expect(phone.page.getByTestId('north-marker')).toBeVisible();
-  await phone.page.evaluate(() => {
-    const facing130 = { alpha: 230, beta: 0, gamma: 0, absolute: true };
-    setInterval(
-      () => dispatchEvent(new DeviceOrientationEvent('deviceorientationabsolute', facing130)),
-      50,
-    );
-  });
+  await phone.face(130);
   await expect(phone.page.getByRole('img', { name: 'to your left, 900 metres' })).toBeVisible();
   await expect(phone.page.getByTestId('north-marker')).toHaveCount(0);
   const arrowDeg = async () => {

@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 
 import { type Browser, type BrowserContextOptions, expect, type Page } from '@playwright/test';
-import { bearingDeg, type Point, pointAt } from '@thataway/contract';
+import { bearingDeg, compassDeg, type Point, pointAt } from '@thataway/contract';
 
 const RECORDS = 'thataway.records\\';
 
@@ -111,6 +111,16 @@ export class Phone {
 
   standAt = ({ lat, lon }: Point, accuracy = 10) =>
     this.page.context().setGeolocation({ latitude: lat, longitude: lon, accuracy });
+
+  /** Gives the browser a compass, held steady. */
+  face = (headingDeg: number) =>
+    this.page.evaluate((alpha) => {
+      const reading = { alpha, beta: 0, gamma: 0, absolute: true };
+      setInterval(
+        () => dispatchEvent(new DeviceOrientationEvent('deviceorientationabsolute', reading)),
+        50,
+      );
+    }, compassDeg(-headingDeg));
 
   /** Stands on the line from home to the place, this far short of it. */
   async standShortBy(metres: number, accuracy = 10) {

@@ -15,6 +15,7 @@ interface Fixtures {
 
 /** Each test has a server of its own, and fails on any error in a phone's console. */
 export const test = base.extend<Fixtures>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from it
   server: async ({}, provide) => {
     const server = await startStandIn({ webDir: join(__dirname, '../../mobile/dist') });
     await provide(server);

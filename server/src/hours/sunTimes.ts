@@ -13,6 +13,7 @@ const SUN_TIME =
  * work out for this machine's zone. Undefined on a polar day with no such event.
  */
 export function withSunTimes(hours: string, place: Point, now: number, offsetMs: number) {
+  if (hours.search(SUN_TIME) < 0) return hours;
   let isPolar = false;
   const rewritten = hours.replace(SUN_TIME, (_all, shifted, sign, shiftH, shiftMin, plain) => {
     const at = getTimes(new Date(now), place.lat, place.lon)[(shifted ?? plain) as SunEvent];

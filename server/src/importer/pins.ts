@@ -2,7 +2,7 @@ import { distanceM, type Point } from '@thataway/contract';
 
 import { type Box, boxAt } from '../places/box';
 import type { OffLimits } from './offLimits';
-import { centreOf, indexShapes, nearestPoint, outlineOf, type Shape } from './shape';
+import { centreOf, indexShapes, nearestPoint, outlineOf, type Shape, spanM } from './shape';
 import type { DropReason } from './summary';
 import type { Prospect } from './survey';
 
@@ -82,9 +82,10 @@ export class PinFinder {
   }
 
   addWay(line: Float64Array): void {
-    const sites = this.near(boxOfLine(line));
+    const box = boxOfLine(line);
+    const sites = this.near(box);
     if (sites.length === 0) return;
-    const way: Shape = { form: 'line', lines: [Array.from(line)], box: boxOfLine(line) };
+    const way: Shape = { form: 'line', lines: [Array.from(line)], box };
     for (const site of sites) {
       for (const entrance of site.entrances ?? []) {
         const { point, gapM } = nearestPoint(way, entrance);
@@ -102,6 +103,8 @@ export class PinFinder {
 
   private walkAlong(site: Site, way: Shape): void {
     if (nearestPoint(way, site.centre).gapM >= site.cost) return;
+    // One look at a lake of 100,000 points, rather than one for each step of a way far from it.
+    if (nearestPoint(site.shape, centreOf(way.box)).gapM > REACH_M + spanM(way.box)) return;
     const line = way.lines[0]!;
     for (let i = 2; i < line.length; i += 2) {
       const from = { lon: line[i - 2]!, lat: line[i - 1]! };

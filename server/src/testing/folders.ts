@@ -8,10 +8,15 @@ export function testFolders() {
   const folder = () => mkdtempSync(join(root, 'folder-'));
   return {
     folder,
-    /** Text is written as it is, anything else as JSON. */
+    /** Text and bytes are written as they are, anything else as JSON. */
     file(name: string, content: unknown): string {
       const path = join(folder(), name);
-      writeFileSync(path, typeof content === 'string' ? content : JSON.stringify(content));
+      writeFileSync(
+        path,
+        typeof content === 'string' || content instanceof Uint8Array
+          ? content
+          : JSON.stringify(content),
+      );
       return path;
     },
     removeAll: () => rmSync(root, { recursive: true, force: true }),

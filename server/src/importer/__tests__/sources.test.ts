@@ -46,7 +46,7 @@ test.each([
 });
 
 test('reads tags as GIS tools write them, and skips what has no usable geometry', () => {
-  const properties = { name: 1880, access: null, shop: '', tags: { amenity: 'cafe' } };
+  const properties = { name: 1880, access: null, shop: '', tags: { amenity: 'Cafe' } };
   expect(fromGeoJson({ ...STREET, properties }, 1)[0].tags).toEqual({
     name: '1880',
     amenity: 'cafe',
@@ -77,6 +77,10 @@ describe('a bad file names the cause and leaves the region as it was', () => {
     ['a folder', folders.folder],
     ['not valid JSON', holding(JSON.stringify(TOWN).slice(0, -9))],
     ['feature 3 is not valid JSON', holding([...LINES, '{'].join('\n'), 'town.geojsonl')],
+    [
+      'not valid for encoding utf-8',
+      holding(Uint8Array.from(Buffer.from(JSON.stringify(TOWN), 'latin1'))),
+    ],
     ['not a GeoJSON FeatureCollection', holding({ elements: [] })],
     [/feature 2 .*in degrees/, holding(collection(STREET, inMetres))],
     [

@@ -1,6 +1,5 @@
 import { createReadStream } from 'node:fs';
-import { stat } from 'node:fs/promises';
-import { text } from 'node:stream/consumers';
+import { readFile, stat } from 'node:fs/promises';
 import { z } from 'zod';
 
 import { messageOf, OperatorError } from '../../errors';
@@ -14,11 +13,14 @@ const RECORD_SEPARATOR = '\x1e';
 
 const collectionSchema = z.object({ features: z.array(z.unknown()) });
 
+/** Refuses another encoding, which would otherwise garble every accented name in silence. */
+const strictUtf8 = () => new TextDecoder('utf-8', { fatal: true });
+
 function parseJson(json: string, subject: string): unknown {
   try {
     return JSON.parse(json);
   } catch (error) {
-    throw new OperatorError(`${subject} is not valid JSON in UTF-8: ${messageOf(error)}`);
+    throw new OperatorError(`${subject} is not valid JSON: ${messageOf(error)}`);
   }
 }
 
@@ -36,13 +38,13 @@ export async function* readCollectionFile(path: string): AsyncGenerator<Feature[
         'Use an .osm.pbf extract, or a .geojsonseq file with one feature a line.',
     );
   }
-  yield readCollection(parseJson(await text(createReadStream(path)), 'it'));
+  yield readCollection(parseJson(strictUtf8().decode(await readFile(path)), 'it'));
 }
 
 /** One feature a line, of any size. */
 export async function* readSequenceFile(path: string): AsyncGenerator<Feature[]> {
   let ordinal = 0;
-  for await (const lines of lineBatches(createReadStream(path))) {
+  for await (const lines of lineBatches(createReadStream(path), strictUtf8())) {
     yield lines.flatMap((line) => {
       const json = parseJson(line.replace(RECORD_SEPARATOR, ''), `feature ${++ordinal}`);
       return fromGeoJson(json, ordinal);

@@ -57,7 +57,8 @@ function tagsOf(properties: Properties): Tags {
   for (const key of TAG_KEYS) {
     const value = given[key];
     const text = typeof value === 'string' || typeof value === 'number' ? String(value).trim() : '';
-    if (text) tags[key] = text;
+    // A typed `Private` must not pass for public.
+    if (text) tags[key] = key === 'name' || key === 'opening_hours' ? text : text.toLowerCase();
   }
   return tags;
 }

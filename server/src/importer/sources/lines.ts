@@ -1,6 +1,8 @@
 /** The non-blank lines of UTF-8 bytes, a batch for each chunk. */
-export async function* lineBatches(chunks: AsyncIterable<Uint8Array>): AsyncGenerator<string[]> {
-  const decoder = new TextDecoder();
+export async function* lineBatches(
+  chunks: AsyncIterable<Uint8Array>,
+  decoder = new TextDecoder(),
+): AsyncGenerator<string[]> {
   let unfinished = '';
   for await (const chunk of chunks) {
     const lines = decoder.decode(chunk, { stream: true }).split('\n');

@@ -2,7 +2,7 @@ const expo = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const globals = require('globals');
 
-const TESTS = ['**/__tests__/**', '**/*.test.*', '**/testing/**', 'e2e/**'];
+const TESTS = ['**/__tests__/**', '**/*.test.*', '**/testing/**', 'e2e/**', '**/*.bench.js'];
 
 const SERVER = { regex: '^@thataway/server|/server/', message: 'The app reaches it over HTTP.' };
 const MOBILE = { regex: '^@thataway/mobile|/mobile/|^@/', message: 'Share it in the contract.' };

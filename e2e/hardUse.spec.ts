@@ -135,6 +135,34 @@ test('a full disk says so, and keeps what was typed', async ({ phone }) => {
   expect(await phone.records('entry')).toMatchObject([{ text: 'Not to be lost' }]);
 });
 
+test('with the clock set back a year, the newest find still comes first', async ({ phone }) => {
+  await phone.findPlace();
+  await phone.press('Save to journal', 'Save');
+  await phone.tab('Home');
+  await phone.standAt(phone.home);
+  await phone.draw();
+  await phone.start();
+  await phone.moveTo(500);
+  await phone.page.clock.setSystemTime(Date.now() - 365 * DAY_MS);
+  await phone.arrive();
+  await phone.press('Done');
+
+  const { placeName } = await phone.findPlace();
+  await phone.press('Save to journal', 'Save');
+  await expect(phone.button(/ · /).first()).toContainText(placeName);
+});
+
+test('a second tab follows the first, so neither undoes the other’s trip', async ({ phone }) => {
+  await phone.draw();
+  await phone.start();
+  const other = await phone.page.context().newPage();
+  await other.goto('/');
+  await expect(other.getByTestId('distance')).toBeVisible();
+  await phone.confirm('Give up');
+  await expect(other.getByRole('button', { name: 'Draw' })).toBeVisible();
+  expect(await phone.records('capsule')).toEqual([]);
+});
+
 test('every screen loads afresh from its address, as after a reload', async ({ newPhone }) => {
   test.slow();
   const phone = await newPhone();

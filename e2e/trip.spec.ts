@@ -7,7 +7,7 @@ test('with location denied, a practice walk goes from the blocking panel to Reve
   await phone.press('Next', 'Next', 'Next', 'Allow location');
   await phone.sees('Location is needed');
   await phone.press('Try a practice walk', 'Not now');
-  await phone.sees('Its places are made up');
+  await phone.sees(/Practice walk in .*made up/);
   await phone.draw();
   const { placeName } = await phone.place();
   const awayM = await phone.shownDistanceM();

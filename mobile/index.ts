@@ -1,5 +1,6 @@
 // A headless start loads no route files, so whatever must work with no screen is set up here.
 import '@/lib/alerts/backgroundSync';
+import '@/lib/storage/otherTabs';
 import '@/lib/trip/task';
 import 'expo-router/entry';
 

@@ -48,7 +48,7 @@ function Controls() {
 /** Says on every screen that the position is pretend, and steers it during a trip. */
 export function PracticeBar() {
   const colors = useColors();
-  const active = usePracticeWalk((walk) => walk.active);
+  const { active, regionName } = usePracticeWalk();
   const isTravelling = useIsTravelling();
   if (!active) return null;
 
@@ -61,7 +61,7 @@ export function PracticeBar() {
       style={[styles.bar, { backgroundColor: colors.amberTint }]}
     >
       <Label variant="detail" color="amberText" style={styles.words}>
-        Practice walk: a pretend position
+        {`Practice walk in ${regionName}`}
       </Label>
       {isTravelling ? <Controls /> : <Button label="Leave" look="quiet" onPress={endPractice} />}
     </Across>

@@ -13,10 +13,7 @@ export function PracticeOffer({ onBegin }: PracticeOfferProps) {
     const region = answer.ok ? answer.value.regions[0] : undefined;
     if (!region)
       return showToast('Couldn’t reach the server. Check your connection and try again.');
-    beginPractice(region.start);
-    showToast(
-      `You are pretending to be in ${region.name}.${region.practice ? ' Its places are made up.' : ''}`,
-    );
+    beginPractice(region);
     await onBegin();
   }
 

@@ -1,4 +1,4 @@
-import { compassDeg, MINUTE_MS, type Point, SECOND_MS, SPEED_M_PER_MIN } from '@thataway/contract';
+import { compassDeg, MINUTE_MS, type Region, SECOND_MS, SPEED_M_PER_MIN } from '@thataway/contract';
 import { z } from 'zod';
 import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
@@ -16,6 +16,7 @@ const SPEED_UPS = [1, 5, 20, 80];
 const TICK_MS = 200;
 
 const practiceSchema = walkerSchema.extend({
+  regionName: z.string(),
   walking: z.boolean(),
   following: z.boolean(),
   speedUp: z.number(),
@@ -24,12 +25,12 @@ type Practice = z.infer<typeof practiceSchema>;
 
 const shelf = createShelf('practice', practiceSchema);
 const ID = 'walker';
-const AT_REST = { walking: false, following: false, speedUp: 1, headingDeg: 0 };
+const AT_REST = { regionName: '', walking: false, following: false, speedUp: 1, headingDeg: 0 };
 
 function view() {
   const practice = shelf.read(ID);
-  const { walking, following, speedUp, headingDeg } = practice ?? AT_REST;
-  return { active: practice !== undefined, walking, following, speedUp, headingDeg };
+  const { regionName, walking, following, speedUp, headingDeg } = practice ?? AT_REST;
+  return { active: practice !== undefined, regionName, walking, following, speedUp, headingDeg };
 }
 
 /** A mirror of the shelf, so that a reload keeps the practice walk and Erase ends it. */
@@ -43,10 +44,10 @@ function change(by: (practice: Practice) => Partial<Practice>): void {
   if (practice) shelf.writeOrRemember(ID, { ...practice, ...by(practice) });
 }
 
-export function beginPractice({ lat, lon }: Point): void {
+export function beginPractice({ name, start }: Region): void {
   forgetFix();
   const clockMs = Math.max(shelf.read(ID)?.clockMs ?? 0, Date.now());
-  shelf.writeOrRemember(ID, { ...AT_REST, at: { lat, lon }, clockMs });
+  shelf.writeOrRemember(ID, { ...AT_REST, regionName: name, at: start, clockMs });
 }
 
 export function endPractice(): void {

@@ -2,9 +2,15 @@ import { getRandomValues, randomUUID } from 'expo-crypto';
 
 export const randomId = (): string => randomUUID();
 
-/** A version 7 UUID: it sorts by time, so a shelf lists newest first without reading a record. */
-export function timeOrderedId(nowMs: number): string {
-  const time = nowMs.toString(16).padStart(12, '0');
+/**
+ * A version 7 UUID: it sorts by time, so a shelf lists newest first without reading a record. It
+ * sorts after `lastId` even if the phone's clock has since been set back.
+ */
+export function timeOrderedId(nowMs: number, lastId = '0'): string {
+  const lastMs = parseInt(lastId.replace('-', '').slice(0, 12), 16) || 0;
+  const time = Math.max(nowMs, lastMs + 1)
+    .toString(16)
+    .padStart(12, '0');
   return `${time.slice(0, 8)}-${time.slice(8)}-7${randomUUID().slice(15)}`;
 }
 

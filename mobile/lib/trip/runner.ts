@@ -7,7 +7,7 @@ import {
   activeCapsule,
   capsules,
 } from '@/lib/capsules/capsule';
-import { recordVisit } from '@/lib/collection/visits';
+import { recordVisit, visits } from '@/lib/collection/visits';
 import { type Fix, isUsable, type RawFix } from '@/lib/position/fix';
 import { forgetFix, lastKnown, rememberFix } from '@/lib/position/lastKnown';
 import { timeOrderedId } from '@/lib/random/random';
@@ -116,7 +116,7 @@ export async function startTrip(capsuleId: string): Promise<void> {
     ...sealed,
     state: 'active',
     trip: {
-      id: timeOrderedId(nowMs),
+      id: timeOrderedId(nowMs, visits.ids()[0]),
       capsuleId,
       startedAt: new Date(nowMs).toISOString(),
       endedAt: null,
@@ -130,6 +130,12 @@ export async function startTrip(capsuleId: string): Promise<void> {
   heardAtMs = undefined;
   clearGuidance();
   follow(capsule);
+}
+
+function leavePlace(): void {
+  recordsDisk.compact();
+  clearGuidance();
+  void stopSensors();
 }
 
 /** Ends the trip with the place sealed forever. The route stays until `dismissEnding`. */
@@ -155,16 +161,16 @@ export function endTrip(): void {
     capsules.remove(id);
     capsules.writeOrRemember(id, abandoned);
   }
-  recordsDisk.compact();
-  clearGuidance();
-  void stopSensors();
+  leavePlace();
 }
 
+/** Nothing of an abandoned trip is shown after Give up, so nothing of it is kept. */
 export function giveUpTrip(): void {
   const capsule = activeCapsule();
   if (!capsule) return;
-  endTrip();
-  dismissEnding(capsule.id);
+  removeRoute(capsule.trip.id);
+  capsules.remove(capsule.id);
+  leavePlace();
 }
 
 /** The Reveal or the summary has been seen. Only a visit keeps its route. */

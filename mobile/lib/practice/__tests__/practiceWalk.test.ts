@@ -11,7 +11,7 @@ function openPage() {
 }
 
 async function startTrip({ mode = 'walk', awayM = 900, speedUp = 1 } = {}) {
-  app.beginPractice(fixAt(0, awayM));
+  app.beginPractice({ name: 'Town', start: fixAt(0, awayM) });
   app.capsules.write('capsule', { ...sealedCapsule(), mode });
   await require('@/lib/position/locate').locate();
   await app.startTrip('capsule');
@@ -77,7 +77,7 @@ test('ending it hands a sped-up trip back to the real position', async () => {
 });
 
 test('erasing the records ends it', () => {
-  app.beginPractice(fixAt(0, 900));
+  app.beginPractice({ name: 'Town', start: fixAt(0, 900) });
   require('@/lib/storage/disk').recordsDisk.erase();
   require('@/lib/storage/shelf').forgetCaches();
   expect(app.usePracticeWalk.getState().active).toBe(false);

@@ -1,4 +1,4 @@
-import compress from '@fastify/compress';
+import compress, { type FastifyCompressOptions } from '@fastify/compress';
 import cors from '@fastify/cors';
 import rateLimit from '@fastify/rate-limit';
 import { DAY_MS, HOUR_MS, SECOND_MS } from '@thataway/contract';
@@ -18,8 +18,14 @@ import { serveWebApp } from './webApp';
 
 export const BODY_LIMIT_BYTES = 8 * 1024;
 const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
-/** A tenth larger than the default level makes a search answer, in under half the time. */
-const GZIP = { level: 2, chunkSize: 64 * 1024 };
+const COMPRESSION: FastifyCompressOptions = {
+  encodings: ['gzip'],
+  globalDecompression: false,
+  // A search answer comes out a tenth larger than at the default level, in under half the time.
+  zlibOptions: { level: 2, chunkSize: 64 * 1024 },
+  // A walk's answer is gzipped sooner than it could be handed to another thread and back.
+  syncThreshold: 400_000,
+};
 
 export interface AppOptions {
   rateLimitPerMin: number;
@@ -41,7 +47,7 @@ export function buildApp(stores: Stores, options: AppOptions): FastifyInstance {
 
   // Any origin may call: there are no cookies or accounts for another site to ride on.
   app.register(cors, { methods: ['GET', 'POST', 'PUT', 'DELETE'], maxAge: DAY_MS / SECOND_MS });
-  app.register(compress, { encodings: ['gzip'], zlibOptions: GZIP, globalDecompression: false });
+  app.register(compress, COMPRESSION);
   app.register((api: Api) => serveApi(api, stores, options.rateLimitPerMin));
   serveWebApp(app, options.webDir);
   maintain(app, stores);

@@ -10,7 +10,7 @@ const PRACTICE_WALK = /\/lib\/practice\/|\/components\/practice\/.*\.web\./;
 const TRIP_ENGINE = /\/lib\/trip\/engine\.ts$/;
 
 for (const platform of ['ios', 'android'] as const) {
-  const sources = exportApp(platform, scratchFolder(), '--source-maps')
+  const sources = exportApp(platform, scratchFolder(), '--source-maps', '--no-minify')
     .filter((file) => file.endsWith('.map'))
     .flatMap((file) => (JSON.parse(readFileSync(file, 'utf8')) as { sources: string[] }).sources);
 

@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { readdirSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 
 import { MOBILE } from './paths';
@@ -13,12 +14,17 @@ export type Platform = 'web' | 'ios' | 'android';
 export function exportApp(platform: Platform, outputDir: string, ...flags: string[]): string[] {
   const expo = require.resolve('expo/bin/cli', { paths: [MOBILE] });
   const isPhone = platform !== 'web';
-  // Hermes's compiler does not run on every machine.
-  const phoneFlags = isPhone ? ['--no-bytecode'] : [];
+  const options = [
+    // Left alone, Metro uses one core of two.
+    '--max-workers',
+    String(availableParallelism()),
+    // Hermes's compiler does not run on every machine.
+    ...(isPhone ? ['--no-bytecode'] : []),
+  ];
 
   execFileSync(
     process.execPath,
-    [expo, 'export', '--platform', platform, '--output-dir', outputDir, ...phoneFlags, ...flags],
+    [expo, 'export', '--platform', platform, '--output-dir', outputDir, ...options, ...flags],
     {
       cwd: MOBILE,
       env: {

@@ -27,8 +27,18 @@ export function createSearch(places: PlaceStore) {
     for (const ofKind of byKind.values()) chosen.push(...sample(ofKind, PLACES_PER_KIND));
 
     const verdicts = await judgeHours(chosen, now);
-    return chosen.map(({ placeId, name, kind, lat, lon }, index) =>
-      Object.assign({ placeId, name, kind, lat, lon }, verdicts[index]),
-    );
+    // One shape for every candidate keeps this fast. JSON leaves out what is undefined.
+    return chosen.map(({ placeId, name, kind, lat, lon }, index) => {
+      const verdict = verdicts[index];
+      return {
+        placeId,
+        name,
+        kind,
+        lat,
+        lon,
+        status: verdict?.status,
+        closesAt: verdict?.closesAt,
+      };
+    });
   };
 }

@@ -1,4 +1,4 @@
-import type { RateLimitPluginOptions } from '@fastify/rate-limit';
+import { normalizeIP, type RateLimitPluginOptions } from '@fastify/rate-limit';
 import { MINUTE_MS } from '@thataway/contract';
 
 import { Refusal } from '../errors';
@@ -13,6 +13,8 @@ export const tooManyRequests = (): Refusal =>
 export const sharedLimit = (perMin: number): RateLimitPluginOptions => ({
   max: Math.ceil(perMin),
   timeWindow: MINUTE_MS,
+  // A client that has already hung up has no address, on which the default would throw.
+  keyGenerator: ({ ip }) => normalizeIP(ip ?? ''),
   cache: ADDRESSES_REMEMBERED,
   errorResponseBuilder: tooManyRequests,
 });

@@ -50,6 +50,15 @@ test('moving the clock expires a code', async () => {
   expect((await client.call('GET', `/invites/${code}`)).status).toBe(404);
 });
 
+test('a client that hangs up before it is served is no fault of the server’s', async () => {
+  const logged = jest.spyOn(console, 'error');
+  standIn.setFaults({ delayMs: 200 });
+  const signal = AbortSignal.timeout(50);
+  await expect(fetch(`${standIn.url}/regions`, { signal })).rejects.toThrow();
+  expect((await client.call('GET', '/regions')).status).toBe(200);
+  expect(logged).not.toHaveBeenCalled();
+});
+
 test('faults hit the API and spare the web files', async () => {
   standIn.setFaults({ tooManyRequests: true });
   expect(await client.call('GET', '/regions')).toMatchObject({

@@ -35,7 +35,7 @@ export function DrawProblem({ failure, onRetry, otherLength }: DrawProblemProps)
           title="No places nearby, try a longer trip."
           body={
             failure === 'no-places'
-              ? 'Nothing at this distance is open and new to you right now.'
+              ? 'Nothing at this distance is open and new to you. Another length, mode or starting point may find something.'
               : 'This server may have no places for your area yet.'
           }
         >

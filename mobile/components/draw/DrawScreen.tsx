@@ -22,8 +22,9 @@ export function DrawScreen() {
   const [outing, setOuting] = useState<Outing>({ durationMin: 30, mode: defaultMode });
   const { draw, busy, failure, forgetFailure } = useDraw(useOpenSealed());
   const { fromM, toM } = targetBand(outing);
-  // Past the longest there is no longer trip, but a shorter one may still find something.
-  const otherMin = DURATIONS_MIN.find((minutes) => minutes > outing.durationMin) ?? 30;
+  // Past the longest there is no longer trip, but the shortest may still find something.
+  const otherMin =
+    DURATIONS_MIN.find((minutes) => minutes > outing.durationMin) ?? DURATIONS_MIN[0];
 
   function choose(change: Partial<Outing>) {
     setOuting({ ...outing, ...change });

@@ -21,8 +21,8 @@ const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
 const COMPRESSION: FastifyCompressOptions = {
   encodings: ['gzip'],
   globalDecompression: false,
-  // A search answer comes out a tenth larger than at the default level, in under half the time.
-  zlibOptions: { level: 2, chunkSize: 64 * 1024 },
+  // A search answer comes out about a tenth larger than at the default level, in under half the time.
+  zlibOptions: { level: 1, chunkSize: 64 * 1024 },
   // A walk's answer is gzipped sooner than it could be handed to another thread and back.
   syncThreshold: 400_000,
 };

@@ -39,8 +39,10 @@ export type PlaceStore = ReturnType<typeof createPlaceStore>;
 
 export function createPlaceStore(db: Database) {
   const idsInBox = db
-    .prepare<Box, number>(
-      'SELECT id FROM place_index WHERE east >= ? AND north >= ? AND west <= ? AND south <= ?',
+    .prepare<Box, string>(
+      // One JSON value crosses into JavaScript much sooner than thousands of rows.
+      `SELECT json_group_array(id) FROM place_index
+       WHERE east >= ? AND north >= ? AND west <= ? AND south <= ?`,
     )
     .pluck();
   const byIds = db
@@ -74,7 +76,7 @@ export function createPlaceStore(db: Database) {
     const places: Place[] = [];
     const uncachedIds: number[] = [];
     for (const box of boxes) {
-      for (const id of idsInBox.all(...box)) {
+      for (const id of JSON.parse(idsInBox.get(...box)!) as number[]) {
         const place = cache.get(id);
         if (place) places.push(place);
         else uncachedIds.push(id);

@@ -11,6 +11,6 @@ export const placeRoutes: Routes = (api, { places, clock }, limits) => {
   api.post(
     '/places/search',
     { schema: { body: searchRequestSchema }, config: limits.search },
-    async ({ body }) => ({ places: await search(body, clock()) }),
+    async ({ body }, reply) => reply.type('application/json').send(await search(body, clock())),
   );
 };

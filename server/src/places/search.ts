@@ -1,6 +1,6 @@
-import type { Candidate, SearchRequest } from '@thataway/contract';
+import type { SearchRequest } from '@thataway/contract';
 
-import { createHoursJudge } from '../hours/hoursJudge';
+import { createHoursJudge, type Verdict } from '../hours/hoursJudge';
 import type { Place, PlaceStore } from './placeStore';
 
 export const PLACES_PER_KIND = 300;
@@ -16,10 +16,27 @@ function sample<Item>(items: Item[], size: number): Item[] {
   return chosen;
 }
 
+/** The part of a candidate that never changes, kept for as long as the store caches its place. */
+const jsonHeads = new WeakMap<Place, string>();
+
+/** A `Candidate` as JSON. Writing thousands afresh was a quarter of a search's time. */
+function candidateJson(place: Place, { status, closesAt }: Verdict = {}): string {
+  let json = jsonHeads.get(place);
+  if (json === undefined) {
+    const { placeId, name, kind, lat, lon } = place;
+    json = JSON.stringify({ placeId, name, kind, lat, lon }).slice(0, -1);
+    jsonHeads.set(place, json);
+  }
+  if (status) json += `,"status":"${status}"`;
+  if (closesAt) json += `,"closesAt":"${closesAt}"`;
+  return `${json}}`;
+}
+
+/** The search answers with its JSON body. */
 export function createSearch(places: PlaceStore) {
   const judgeHours = createHoursJudge();
 
-  return async (request: SearchRequest, now: number): Promise<Candidate[]> => {
+  return async (request: SearchRequest, now: number): Promise<string> => {
     const byKind = new Map(request.kinds.map((kind) => [kind, [] as Place[]]));
     for (const place of places.within(request, request.radiusM))
       byKind.get(place.kind)?.push(place);
@@ -27,18 +44,7 @@ export function createSearch(places: PlaceStore) {
     for (const ofKind of byKind.values()) chosen.push(...sample(ofKind, PLACES_PER_KIND));
 
     const verdicts = await judgeHours(chosen, now);
-    // One shape for every candidate keeps this fast. JSON leaves out what is undefined.
-    return chosen.map(({ placeId, name, kind, lat, lon }, index) => {
-      const verdict = verdicts[index];
-      return {
-        placeId,
-        name,
-        kind,
-        lat,
-        lon,
-        status: verdict?.status,
-        closesAt: verdict?.closesAt,
-      };
-    });
+    const candidates = chosen.map((place, index) => candidateJson(place, verdicts[index]));
+    return `{"places":[${candidates.join(',')}]}`;
   };
 }

@@ -9,7 +9,7 @@ const MOBILE = { regex: '^@thataway/mobile|/mobile/|^@/', message: 'Share it in 
 const ROUTES = { regex: '^(@|(\\.\\./)*\\.\\.)/app/', message: 'Nothing imports a route.' };
 const VIEWS = { regex: '^(@|(\\.\\./)*\\.\\.)/components/', message: 'Rules never import views.' };
 const SEALED = {
-  regex: '/capsules/capsule$|/storage/disk$',
+  regex: '/capsules/(capsule|waiting)$|/storage/disk$',
   message: 'Screens get the nameless views of lib/capsules/sealed.',
 };
 const DEVICES = {

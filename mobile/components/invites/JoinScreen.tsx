@@ -11,8 +11,8 @@ import { Field } from '@/components/ui/Field';
 import { Heading } from '@/components/ui/Heading';
 import { Screen } from '@/components/ui/Screen';
 import { usePress } from '@/components/ui/usePress';
-import type { LocateFailure } from '@/lib/draw/drawCapsule';
 import { type JoinFailure, joinFriend } from '@/lib/invites/invites';
+import type { LocateFailure } from '@/lib/position/locate';
 import { textStyles } from '@/lib/theme/tokens';
 
 const ERRORS: Record<JoinFailure, string> = {

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { StatePanel } from '@/components/ui/StatePanel';
-import type { LocateFailure } from '@/lib/draw/drawCapsule';
 import { openSystemSettings } from '@/lib/position/access';
+import type { LocateFailure } from '@/lib/position/locate';
 
 const WHERE = openSystemSettings ? 'in Settings' : 'for this site in your browser';
 

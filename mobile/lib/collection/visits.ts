@@ -16,7 +16,6 @@ const kindProgressSchema = z.object({
   firstFoundAt: z.iso.datetime().nullable(),
   lastTripId: z.string(),
 });
-export type KindProgress = z.infer<typeof kindProgressSchema>;
 
 export const kindProgress = createShelf('kind', kindProgressSchema);
 

@@ -5,7 +5,7 @@ import { oneAtATime } from '@/lib/async/oneAtATime';
 import type { WaitingCapsule } from '@/lib/capsules/capsule';
 import { sealCapsule, waitingCapsules } from '@/lib/capsules/waiting';
 import { visits } from '@/lib/collection/visits';
-import { locate } from '@/lib/position/locate';
+import { locate, type LocateFailure } from '@/lib/position/locate';
 import { randomUnit } from '@/lib/random/random';
 
 import { pickPlace, readCandidates } from './pickPlace';
@@ -13,7 +13,6 @@ import { searchRequest } from './searchRequest';
 
 const RECENT_VISITS = 20;
 
-export type LocateFailure = Extract<Awaited<ReturnType<typeof locate>>, { ok: false }>['reason'];
 export type DrawFailure = LocateFailure | 'search-failed' | 'no-places' | 'no-places-at-all';
 
 export type DrawResult =

@@ -26,7 +26,7 @@ export const dismissToast = (toast: Toast): void =>
 
 export const clearToasts = (): void => useToasts.setState([], true);
 
-export const STORAGE_FULL = 'Storage is full, so that wasn’t saved. Free some space and try again.';
+const STORAGE_FULL = 'Storage is full, so that wasn’t saved. Free some space and try again.';
 
 /** Runs what the walker asked for, and tells them if a full disk stopped it. */
 export async function reportingFullDisk(action: () => unknown): Promise<void> {

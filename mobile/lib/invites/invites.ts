@@ -3,8 +3,7 @@ import { oneAtATime } from '@/lib/async/oneAtATime';
 import { capsules } from '@/lib/capsules/capsule';
 import { openHeld } from '@/lib/capsules/holding';
 import { sealCapsule, waitingCapsule, waitingCapsules } from '@/lib/capsules/waiting';
-import type { LocateFailure } from '@/lib/draw/drawCapsule';
-import { locate } from '@/lib/position/locate';
+import { locate, type LocateFailure } from '@/lib/position/locate';
 
 import { readTypedCode } from './typedCode';
 

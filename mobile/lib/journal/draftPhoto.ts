@@ -1,9 +1,12 @@
-import { discardPickedPhoto, pickPhoto, recoverPickedPhoto } from '@/lib/photos/pickPhoto';
+import {
+  discardPickedPhoto,
+  type PhotoSource,
+  pickPhoto,
+  recoverPickedPhoto,
+} from '@/lib/photos/pickPhoto';
 import { keepPhoto } from '@/lib/photos/photoStore';
 
 import { changeDraft, drafts, readDraft } from './drafts';
-
-export type PhotoSource = Parameters<typeof pickPhoto>[0];
 
 async function attach(tripId: string, pickedUri: string): Promise<void> {
   try {

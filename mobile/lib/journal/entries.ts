@@ -20,4 +20,4 @@ export const entrySchema = z.object({
 export type JournalEntry = z.infer<typeof entrySchema>;
 
 /** By trip id: a visit has one entry, and the journal lists newest first. */
-export const entries = createShelf('entry', entrySchema);
+export const entries = createShelf<JournalEntry>('entry', entrySchema);

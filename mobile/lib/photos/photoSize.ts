@@ -3,7 +3,7 @@ export interface Size {
   height: number;
 }
 
-export const LONGEST_SIDE_PX = 1600;
+const LONGEST_SIDE_PX = 1600;
 export const JPEG_QUALITY = 0.8;
 
 /** Shrinks in proportion to fit the limit, and never enlarges. */

@@ -5,8 +5,8 @@ import { type Fix, isUsable, type RawFix } from './fix';
 import { rememberFix } from './lastKnown';
 import { cachedFix, watchFixes } from './receiver';
 
-export type Located =
-  { ok: true; point: Point } | { ok: false; reason: 'denied' | 'approximate' | 'off' | 'no-fix' };
+export type LocateFailure = 'denied' | 'approximate' | 'off' | 'no-fix';
+export type Located = { ok: true; point: Point } | { ok: false; reason: LocateFailure };
 
 const FRESH_MS = 10 * SECOND_MS;
 const LIMIT_MS = 10 * SECOND_MS;

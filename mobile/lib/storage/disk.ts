@@ -1,13 +1,11 @@
 import { createMMKV, deleteMMKV, type MMKV } from 'react-native-mmkv';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 const FORMAT_KEY = 'format';
 
 export class DiskFullError extends Error {
   override name = 'DiskFullError';
 }
-
-export type Disk = ReturnType<typeof createDisk>;
 
 /** Opens on first use and writes nothing unasked: before the first unlock it can read as empty. */
 function createDisk(id: string) {

@@ -9,14 +9,18 @@ import { resumeTrip, stopTracking } from '@/lib/trip/runner';
 /** Leaves only the unsubscribes that the server has yet to hear, and those only until it has. */
 export async function eraseAll(): Promise<void> {
   await stopTracking();
-  // Photos first: killed halfway, the app must not look empty while they remain.
-  await Promise.all([erasePhotos(), clearNotifications()]);
-  unsubscribeAll(() => {
-    routesDisk.erase();
-    recordsDisk.erase();
-    forgetCaches();
-  });
-  clearToasts();
-  resumeTrip();
-  void sendSubscriptions();
+  try {
+    // Photos first: killed halfway, the app must not look empty while they remain.
+    await Promise.all([erasePhotos(), clearNotifications()]);
+  } finally {
+    // A cache that refuses to clear is no reason to keep the journal and the routes.
+    unsubscribeAll(() => {
+      routesDisk.erase();
+      recordsDisk.erase();
+      forgetCaches();
+    });
+    clearToasts();
+    resumeTrip();
+    void sendSubscriptions();
+  }
 }

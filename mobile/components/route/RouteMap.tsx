@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { hasMapTiles, openMapbox, type Mapbox } from '@/lib/photos/mapTiles';
+import { hasMapTiles, openMapbox, type Mapbox } from '@/lib/route/mapTiles';
 
 import type { RouteMapProps } from './framing';
 import { RouteFrame } from './RouteFrame';

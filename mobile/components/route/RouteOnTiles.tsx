@@ -1,6 +1,6 @@
 import { StyleSheet, useColorScheme } from 'react-native';
 
-import type { Mapbox } from '@/lib/photos/mapTiles';
+import type { Mapbox } from '@/lib/route/mapTiles';
 import { useColors } from '@/lib/theme/useColors';
 
 import { cameraBounds, PADDING, positionNear, shownPoints, type RouteMapProps } from './framing';

@@ -1,7 +1,7 @@
-import { useEffect, useRef, useState, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 
+import { useIsForeground } from '@/lib/lifecycle/useIsForeground';
 import { useGuidance } from '@/lib/trip/guidance';
 
 import { runArrow } from './arrowNow';
@@ -24,20 +24,13 @@ const COMPASS_WAKES_MS = 1500;
 /** Rounded to less than a pixel at the arrow's tip, so that a still arrow is not drawn again. */
 const visible = (deg: number) => Math.round(deg * 10) / 10;
 
-function onAppStateChange(notify: () => void): () => void {
-  const subscription = AppState.addEventListener('change', notify);
-  return () => subscription.remove();
-}
-
-const isOnScreen = () => AppState.currentState !== 'background';
-
 /** Turns the arrow by frames. It renders again only when the direction's words change. */
 export function useArrow(): Arrow {
   const arrowDeg = useSharedValue(useGuidance.getState().bearingDeg ?? 0);
   const northDeg = useSharedValue(0);
   const [told, setTold] = useState({ hasHeading: false, direction: '' });
   const hadHeading = useRef(false);
-  const onScreen = useSyncExternalStore(onAppStateChange, isOnScreen);
+  const onScreen = useIsForeground();
   // The compass cannot start without the location permission, so it starts again when that changes.
   const access = useGuidance((guidance) => guidance.access);
 

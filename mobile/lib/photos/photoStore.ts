@@ -1,10 +1,10 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 
+import { eraseMapTiles } from '@/lib/route/mapTiles';
 import { DiskFullError } from '@/lib/storage/disk';
 
 import { deleteIfPresent, manipulatorFolder, pickerFolder, sharedCodesFolder } from './folders';
-import { eraseMapTiles } from './mapTiles';
 import { newPhotoUri, PHOTOS_FOLDER } from './photoUri';
 
 const photosFolder = () => new Directory(Paths.document, PHOTOS_FOLDER);

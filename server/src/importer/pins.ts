@@ -2,7 +2,7 @@ import { distanceM, type Point } from '@thataway/contract';
 
 import { type Box, boxAt } from '../places/box';
 import type { OffLimits } from './offLimits';
-import { centreOf, indexShapes, nearestPoint, outlineOf, type Shape, spanM } from './shape';
+import { boxOf, centreOf, indexShapes, nearestPoint, outlineOf, type Shape, spanM } from './shape';
 import type { DropReason } from './summary';
 import type { Prospect } from './survey';
 
@@ -35,17 +35,6 @@ const rounded = ({ lat, lon }: Point): Point => ({
   lat: Math.round(lat * PIN_STEPS_PER_DEGREE) / PIN_STEPS_PER_DEGREE,
   lon: Math.round(lon * PIN_STEPS_PER_DEGREE) / PIN_STEPS_PER_DEGREE,
 });
-
-function boxOfLine(line: Float64Array): Box {
-  const box: Box = [Infinity, Infinity, -Infinity, -Infinity];
-  for (let i = 0; i < line.length; i += 2) {
-    box[0] = Math.min(box[0], line[i]!);
-    box[1] = Math.min(box[1], line[i + 1]!);
-    box[2] = Math.max(box[2], line[i]!);
-    box[3] = Math.max(box[3], line[i + 1]!);
-  }
-  return box;
-}
 
 /**
  * Finds each place's pin as the ways stream past, keeping only the best so far: an entrance if one
@@ -82,7 +71,7 @@ export class PinFinder {
   }
 
   addWay(line: Float64Array): void {
-    const box = boxOfLine(line);
+    const box = boxOf([line]);
     const sites = this.near(box);
     if (sites.length === 0) return;
     const way: Shape = { form: 'line', lines: [Array.from(line)], box };

@@ -28,21 +28,30 @@ export function linesOf(geometry: Geometry): Position[][] {
 export const formOf = ({ type }: Geometry): Shape['form'] =>
   type === 'Point' ? 'point' : type.endsWith('Polygon') ? 'area' : 'line';
 
-export function toShape(geometry: Geometry): Shape {
+/** The box around lines of lon, lat, lon, lat… */
+export function boxOf(lines: ArrayLike<number>[]): Box {
   const box: Box = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const line of lines) {
+    for (let i = 0; i < line.length; i += 2) {
+      box[0] = Math.min(box[0], line[i]!);
+      box[1] = Math.min(box[1], line[i + 1]!);
+      box[2] = Math.max(box[2], line[i]!);
+      box[3] = Math.max(box[3], line[i + 1]!);
+    }
+  }
+  return box;
+}
+
+export function toShape(geometry: Geometry): Shape {
   const lines = linesOf(geometry).map((line) => {
     const flat = new Array<number>(line.length * 2);
     line.forEach(([lon, lat], index) => {
       flat[index * 2] = lon;
       flat[index * 2 + 1] = lat;
-      box[0] = Math.min(box[0], lon);
-      box[1] = Math.min(box[1], lat);
-      box[2] = Math.max(box[2], lon);
-      box[3] = Math.max(box[3], lat);
     });
     return flat;
   });
-  return { form: formOf(geometry), lines, box };
+  return { form: formOf(geometry), lines, box: boxOf(lines) };
 }
 
 export const isClosedLine = ({ form, lines }: Shape): boolean =>

@@ -3,7 +3,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { pointAt } from '@thataway/contract';
 import { Polyline } from 'react-native-svg';
 
-import { eraseMapTiles } from '@/lib/photos/mapTiles';
+import { eraseMapTiles } from '@/lib/route/mapTiles';
 
 import { RouteMap } from '../RouteMap';
 
